@@ -1,5 +1,5 @@
 import { calculateDistanceMeters, calculateSegmentDistanceMeters } from './geo.js';
-import { listRouteStationIds } from './routes.js';
+import { listRouteStations } from './routes.js';
 import { HOUR_MS, toEpochMs } from './time.js';
 
 export const INCIDENT_TYPES = ['traffic', 'accident', 'road_work', 'police_checkpoint'];
@@ -42,9 +42,5 @@ export function isIncidentOnPath(incident, pathStations) {
 export function isIncidentOnRoute(incident, route, stationsById) {
   if (incident.routeId === route.id) return true;
 
-  // The app refreshes routes and stations separately, so a route can name an unknown station.
-  const pathStations = listRouteStationIds(route)
-    .map((stationId) => stationsById.get(stationId))
-    .filter(Boolean);
-  return isIncidentOnPath(incident, pathStations);
+  return isIncidentOnPath(incident, listRouteStations(route, stationsById));
 }

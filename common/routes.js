@@ -23,6 +23,25 @@ export function listRouteStationIds(route) {
   return [route.originStationId, ...route.viaStationIds, route.destStationId];
 }
 
+/**
+ * Returns the known stations on `route`, in travel order. The app refreshes routes and stations
+ * separately, so a route can name a station that `stationsById` lacks.
+ */
+export function listRouteStations(route, stationsById) {
+  return listRouteStationIds(route)
+    .map((stationId) => stationsById.get(stationId))
+    .filter(Boolean);
+}
+
+/** Returns the ids of the stations on an itinerary's `leg`, in travel order, with both ends. */
+export function listLegStationIds(leg, route) {
+  const stationIds = listRouteStationIds(route);
+  return stationIds.slice(
+    stationIds.indexOf(leg.fromStationId),
+    stationIds.indexOf(leg.toStationId) + 1,
+  );
+}
+
 /** Returns the route that runs opposite to `route`, or null. */
 export function findReverseRoute(routes, route) {
   const reverseRoute = routes.find(
