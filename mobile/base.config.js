@@ -1,4 +1,4 @@
-// The Expo config that does not depend on the API's address. app.config.js completes it.
+// The Expo config that every build shares. app.config.js adds the API's address and the watch.
 const path = require('node:path');
 const { version } = require('./package.json');
 
@@ -62,7 +62,8 @@ module.exports = {
           'TroFare uses your location to show stations near you and to place an incident that you report. Your exact location stays on your phone.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never requested. expo-location links Core Motion, so App Store Connect requires the text.
+        motionUsagePermission: 'TroFare does not read your motion or fitness activity.',
       },
     ],
     ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: BRAND_COLOR }],
