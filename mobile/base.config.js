@@ -41,11 +41,11 @@ module.exports = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
+    require.resolve('./plugins/with-legacy-camera-permission'),
     'expo-background-task',
     [
       'expo-image-picker',

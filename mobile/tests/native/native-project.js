@@ -11,6 +11,7 @@ const PREBUILD_INPUTS = [
   'base.config.js',
   'modules',
   'package.json',
+  'plugins',
   'targets',
 ];
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';

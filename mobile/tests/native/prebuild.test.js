@@ -48,7 +48,16 @@ describe('Android project', () => {
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  it('limits the storage permission to Android 9 and earlier', () => {
+    const manifestPath = path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
+
+    expect(fs.readFileSync(manifestPath, 'utf8')).toContain(
+      'WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28" tools:replace="android:maxSdkVersion"',
+    );
   });
 });
 
