@@ -1,0 +1,11 @@
+import { DataTypes } from 'sequelize';
+
+export function defineSession(sequelize) {
+  return sequelize.define('Session', {
+    tokenHash: { type: DataTypes.TEXT, primaryKey: true },
+    userId: DataTypes.UUID,
+    pushToken: DataTypes.TEXT,
+    pushPlatform: DataTypes.TEXT,
+    createdAt: DataTypes.DATE,
+  });
+}
