@@ -1,0 +1,36 @@
+import { randomBytes } from 'node:crypto';
+import { QueryTypes } from 'sequelize';
+import { hashSessionToken } from '../utils/hashes.js';
+
+const TOKEN_BYTE_COUNT = 32;
+const BEARER_PATTERN = /^Bearer (\S+)$/i;
+
+/** Creates a session and returns its token. Only the token's hash is stored. */
+export async function createSession({ models, clock, transaction }, userId) {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await models.Session.create(
+    { tokenHash: hashSessionToken(token), userId, createdAt: clock.now() },
+    { transaction },
+  );
+  return token;
+}
+
+/** Returns the session for an `authorization` header value, or null. */
+export async function findSession({ sequelize }, authorization) {
+  const token = BEARER_PATTERN.exec(authorization)?.[1];
+  if (!token) return null;
+
+  return sequelize.query(
+    `SELECT token_hash AS "tokenHash", user_id AS "userId", role,
+            suspensions.id IS NOT NULL AS "isSuspended"
+     FROM sessions
+     JOIN users ON users.id = user_id
+     LEFT JOIN suspensions USING (auth_subject)
+     WHERE token_hash = $1`,
+    { bind: [hashSessionToken(token)], type: QueryTypes.SELECT, plain: true },
+  );
+}
+
+export async function deleteSession({ models }, tokenHash) {
+  await models.Session.destroy({ where: { tokenHash } });
+}

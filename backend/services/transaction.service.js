@@ -1,0 +1,57 @@
+// A `scope` is the context plus the open `transaction` and the transaction's `now`.
+// To prevent deadlocks, rows are locked in this order: user, route or station, item.
+import { Transaction } from 'sequelize';
+import { createNotFoundError } from '../utils/errors.js';
+
+export function runTransaction(context, runInScope) {
+  return context.sequelize.transaction((transaction) =>
+    runInScope({ ...context, transaction, now: context.clock.now() }),
+  );
+}
+
+/** Returns the row of `model` with the primary key `id`, or rejects with 404. */
+export async function getRow(model, id, options) {
+  const row = await model.findByPk(id, options);
+  // Table names are plural and error codes are singular: fare_reports, fare_report_not_found.
+  if (!row) throw createNotFoundError(model.tableName.slice(0, -1), id);
+  return row;
+}
+
+/** Like getRow, and locks the row. The lock does not block inserts that reference the row. */
+export function lockRow({ transaction }, model, id, options) {
+  return getRow(model, id, { ...options, transaction, lock: Transaction.LOCK.NO_KEY_UPDATE });
+}
+
+/** Locks and returns the rows of `ids` that exist, soft-deleted ones included. */
+export function lockRows({ transaction }, model, ids) {
+  return model.findAll({
+    where: { id: ids },
+    order: ['id'],
+    paranoid: false,
+    transaction,
+    lock: Transaction.LOCK.NO_KEY_UPDATE,
+  });
+}
+
+/** Serializes the transactions that use the same `lockName`, on all instances. */
+export async function acquireAdvisoryLock({ sequelize, transaction }, lockName) {
+  await sequelize.query('SELECT pg_advisory_xact_lock(hashtext($1))', {
+    bind: [lockName],
+    transaction,
+  });
+}
+
+/**
+ * Calls `runInScope(scope, user)` in a transaction that holds the user's row lock. `targetKey`
+ * names a contended row that the transaction will also lock.
+ *
+ * Writers first wait in memory, because one that waits on a row lock holds a pool connection, and
+ * enough of those would stall every read.
+ */
+export function runUserTransaction(context, { userId, targetKey }, runInScope) {
+  return context.locks.acquire([`user:${userId}`, targetKey].filter(Boolean), () =>
+    runTransaction(context, async (scope) =>
+      runInScope(scope, await lockRow(scope, scope.models.User, userId)),
+    ),
+  );
+}
