@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import { getQueues } from '../controllers/queue.controller.js';
+
+export const router = Router();
+
+router.get('/', getQueues);
