@@ -1,0 +1,5 @@
+import Joi from 'joi';
+
+export const leaderboardPeriodSchema = Joi.object({
+  period: Joi.valid('week', 'all').default('week'),
+});

@@ -1,0 +1,23 @@
+import { MAX_DISPLAY_NAME_LENGTH, MIN_DISPLAY_NAME_LENGTH } from '@trofare/common/limits.js';
+import { POINTS_BY_KIND } from '@trofare/common/points.js';
+import Joi from 'joi';
+import { boolean, clockTime, createTextField, cursor, textId } from './fields.js';
+
+export const updateMeSchema = Joi.object({
+  // Invisible format characters are removed, so that they cannot imitate another user's name.
+  displayName: createTextField({
+    minLength: MIN_DISPLAY_NAME_LENGTH,
+    maxLength: MAX_DISPLAY_NAME_LENGTH,
+  })
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' '),
+  savedRouteId: textId.allow(null),
+  morningTime: clockTime,
+  afternoonTime: clockTime,
+  spikeAlerts: boolean,
+}).min(1);
+
+export const reportPageSchema = Joi.object({
+  kind: Joi.valid(...Object.keys(POINTS_BY_KIND)).required(),
+  cursor,
+});
