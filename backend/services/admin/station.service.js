@@ -1,0 +1,73 @@
+import { formatRouteLabel } from '@trofare/common/routes.js';
+import { Op } from 'sequelize';
+import { ApiError } from '../../utils/errors.js';
+import { getRow } from '../transaction.service.js';
+import { changeNetwork, createNamedRow, getStations } from './network-change.service.js';
+
+export function createStation(context, input) {
+  return changeNetwork(context, (scope) => createNamedRow(scope, scope.models.Station, input));
+}
+
+function listStationRoutes({ models, transaction }, stationId) {
+  return models.Route.findAll({
+    where: {
+      [Op.or]: {
+        originStationId: stationId,
+        destStationId: stationId,
+        viaStationIds: { [Op.contains]: [stationId] },
+      },
+    },
+    order: ['id'],
+    transaction,
+  });
+}
+
+/** Gives a station's new name to the routes that have the default label. Call it before renaming. */
+async function relabelRoutes(scope, stationId, name) {
+  for (const route of await listStationRoutes(scope, stationId)) {
+    const terminals = await getStations(scope, [route.originStationId, route.destStationId]);
+    if (route.label !== formatRouteLabel(...terminals)) continue;
+
+    const renamedTerminals = terminals.map((station) =>
+      station.id === stationId ? { name } : station,
+    );
+    await route.update(
+      { label: formatRouteLabel(...renamedTerminals) },
+      { transaction: scope.transaction },
+    );
+  }
+}
+
+export function updateStation(context, id, changes) {
+  return changeNetwork(context, async (scope) => {
+    const { models, transaction } = scope;
+    const station = await getRow(models.Station, id, { transaction });
+    if (changes.name && changes.name !== station.name) await relabelRoutes(scope, id, changes.name);
+    return station.update(changes, { transaction });
+  });
+}
+
+export function deleteStation(context, id) {
+  return changeNetwork(context, async (scope) => {
+    const { models, transaction } = scope;
+    const station = await getRow(models.Station, id, { transaction });
+    const routes = await listStationRoutes(scope, id);
+    const railLines = await models.RailLine.findAll({
+      where: { stationIds: { [Op.contains]: [id] } },
+      transaction,
+    });
+
+    const dependentNames = [
+      ...routes.map(({ label }) => label),
+      ...railLines.map(({ name }) => name),
+    ];
+    if (dependentNames.length > 0) {
+      throw new ApiError(
+        409,
+        'station_in_use',
+        `station ${id} is used by: ${dependentNames.join(', ')}`,
+      );
+    }
+    await station.destroy({ transaction });
+  });
+}
