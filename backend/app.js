@@ -1,0 +1,29 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { handleError, rejectUnknownPath } from './middlewares/error.middleware.js';
+import { ROUTERS_BY_PATH } from './routes/index.js';
+
+const MAX_JSON_BODY_SIZE = '16kb';
+const PREFLIGHT_TTL_SECONDS = 7200;
+
+/** Builds the Express app. Each handler reads its dependencies from `req.context`. */
+export function createApp(context) {
+  const app = express();
+  app.request.context = context;
+  app.set('trust proxy', context.settings.TRUST_PROXY);
+
+  // The API serves no page, so its content policy allows nothing.
+  app.use(
+    helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } } }),
+  );
+  // Any origin is safe because the only credential is a Bearer token, never a cookie.
+  app.use(cors({ maxAge: PREFLIGHT_TTL_SECONDS, exposedHeaders: 'Retry-After' }));
+  app.use(compression());
+  app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+  for (const [path, router] of Object.entries(ROUTERS_BY_PATH)) app.use(path, router);
+  app.use(rejectUnknownPath);
+  app.use(handleError);
+  return app;
+}

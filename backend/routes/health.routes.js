@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import { getHealth } from '../controllers/health.controller.js';
+
+export const router = Router();
+
+router.get('/', getHealth);

@@ -1,0 +1,3 @@
+export async function checkDatabase({ sequelize }) {
+  await sequelize.authenticate();
+}
