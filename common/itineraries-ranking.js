@@ -1,6 +1,7 @@
 // A candidate is `{ legs, distanceMeters, fare }`. Each of its legs is
 // `{ route, fromStationId, toStationId }`.
 import { getUpperBoundPesewas, isWholeRoute } from './itineraries-fares.js';
+import { listLegStationIds } from './routes.js';
 
 export const MAX_ITINERARY_COUNT = 3;
 
@@ -16,6 +17,10 @@ function getFareRank(candidate) {
   return Math.min(getUpperBoundPesewas(candidate.fare), Number.MAX_SAFE_INTEGER);
 }
 
+function countWholeRoutes({ legs }) {
+  return legs.filter((leg) => isWholeRoute(leg, leg.route)).length;
+}
+
 export function compareCandidates(left, right) {
   return (
     left.legs.length - right.legs.length ||
@@ -24,10 +29,6 @@ export function compareCandidates(left, right) {
     left.distanceMeters - right.distanceMeters ||
     countWholeRoutes(right) - countWholeRoutes(left)
   );
-}
-
-function countWholeRoutes({ legs }) {
-  return legs.filter((leg) => isWholeRoute(leg, leg.route)).length;
 }
 
 function includesAllRoutes(candidate, other) {
@@ -54,6 +55,11 @@ function hasSameRouteDestinations(candidate, other) {
   );
 }
 
+function passesStationTwice({ legs }) {
+  const stationIds = legs.flatMap((leg) => listLegStationIds(leg, leg.route).slice(1));
+  return new Set(stationIds).size < stationIds.length;
+}
+
 function isRedundant(candidate, betterCandidate) {
   return (
     includesAllRoutes(candidate, betterCandidate) ||
@@ -75,9 +81,11 @@ export function selectCandidates(candidates) {
   const selectedCandidates = [];
   for (const candidate of rankedCandidates) {
     if (selectedCandidates.some((selected) => isRedundant(candidate, selected))) continue;
+    if (passesStationTwice(candidate)) continue;
 
     selectedCandidates.push(candidate);
     if (selectedCandidates.length === MAX_ITINERARY_COUNT) break;
   }
-  return selectedCandidates;
+  // A candidate that passes a station twice is returned only when there is no other.
+  return selectedCandidates.length > 0 ? selectedCandidates : rankedCandidates.slice(0, 1);
 }
