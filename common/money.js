@@ -1,7 +1,7 @@
 import { MAX_FARE_PESEWAS, MIN_FARE_PESEWAS } from './limits.js';
 
 const PESEWAS_PER_CEDI = 100;
-const CURRENCY_PATTERN = /^(gh[sc₵¢]|[₵¢])|(gh[sc]|cedis?)$/gi;
+const CURRENCY_PATTERN = /^(gh[sc₵¢]?|[₵¢])|(gh[sc₵¢]?|₵|cedis?)$/gi;
 const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
 
 export function toPesewas(amount) {
