@@ -4,20 +4,19 @@ import { win32 } from 'node:path';
 import { SetupError } from '../../utils/errors.js';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
-const MAX_FEED_MEGABYTES = 100;
+const MAX_ARCHIVE_MEGABYTES = 100;
+const MAX_EXTRACTED_MEGABYTES = 20;
 
-function assertSizeWithinLimit(subject, byteCount) {
+function assertSizeWithinLimit(subject, byteCount, maxMegabytes) {
   const megabytes = Math.ceil(byteCount / BYTES_PER_MEGABYTE);
-  if (megabytes > MAX_FEED_MEGABYTES) {
-    throw new SetupError(
-      `${subject} must be at most ${MAX_FEED_MEGABYTES} MB, got ${megabytes} MB`,
-    );
+  if (megabytes > maxMegabytes) {
+    throw new SetupError(`${subject} must be at most ${maxMegabytes} MB, got ${megabytes} MB`);
   }
 }
 
 export async function readArchiveFile(filePath) {
   try {
-    assertSizeWithinLimit('the zip', (await stat(filePath)).size);
+    assertSizeWithinLimit('the zip', (await stat(filePath)).size, MAX_ARCHIVE_MEGABYTES);
     return await readFile(filePath);
   } catch (error) {
     throw new SetupError(`Cannot read ${filePath}: ${error.message}`);
@@ -39,7 +38,11 @@ export function extractFiles(archive, fileNames) {
     }
     pathsByFileName.set(fileName, path);
     totalByteCount += originalSize;
-    assertSizeWithinLimit(`the total size of ${fileNames.join(', ')}`, totalByteCount);
+    assertSizeWithinLimit(
+      `the total size of ${fileNames.join(', ')}`,
+      totalByteCount,
+      MAX_EXTRACTED_MEGABYTES,
+    );
     return true;
   }
 

@@ -2,14 +2,13 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { SetupError } from '../../utils/errors.js';
 
+const MAX_ROW_COUNT = 500_000;
 const MAX_QUOTED_VALUE_LENGTH = 80;
 const CSV_OPTIONS = {
   bom: true,
   max_record_size: 100_000,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
-  skip_empty_lines: true,
-  skip_records_with_empty_values: true,
   trim: true,
 };
 
@@ -52,35 +51,49 @@ function assertNoExtraValue(cells, location, header) {
   }
 }
 
-/**
- * Calls `handleRow(row)` for each non-blank row of `table` in the Map `files`. A value that a short
- * row or the header lacks is ''.
- */
-export function readRows(files, table, handleRow) {
-  const { fileName } = table;
-  const columns = [...table.requiredColumns, ...table.optionalColumns];
-  let header;
-  let rowNumber = 0;
-
-  function handleRecord(cells, { lines }) {
-    rowNumber = lines;
-    const row = { fileName, rowNumber };
-    if (!header) {
-      header = parseHeader(cells, row, table);
-      return;
-    }
-    assertNoExtraValue(cells, row, header);
-    for (const column of columns) row[column] = cells[header.indexOf(column)]?.trim() ?? '';
-    handleRow(row);
+/** Returns each row's cells, blank rows included, so that an index gives the row number. */
+function parseRecords(fileName, bytes) {
+  const buffer = Buffer.from(bytes);
+  const lines = buffer
+    .toString()
+    .trimEnd()
+    .split(/\r\n|\n|\r/, MAX_ROW_COUNT + 1);
+  if (lines.length > MAX_ROW_COUNT) {
+    throw new SetupError(`${fileName} must have at most ${MAX_ROW_COUNT} rows`);
   }
 
   try {
-    parse(Buffer.from(files.get(fileName)), { ...CSV_OPTIONS, on_record: handleRecord });
+    return parse(buffer, CSV_OPTIONS);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    // An unclosed quote fails many rows later, so report the row after the last one parsed.
-    const location = { fileName, rowNumber: rowNumber + 1 };
-    throw createCellError(location, header?.[error.index] ?? error.index + 1, error.message);
+    throw createCellError(
+      { fileName, rowNumber: error.records + 1 },
+      error.index + 1,
+      error.message,
+    );
+  }
+}
+
+/**
+ * Yields each non-blank row of `table` in the Map `files`. A value that a short row or the header
+ * lacks is ''.
+ */
+export function* readRows(files, table) {
+  const { fileName } = table;
+  const columns = [...table.requiredColumns, ...table.optionalColumns];
+  let header;
+
+  for (const [index, cells] of parseRecords(fileName, files.get(fileName)).entries()) {
+    if (cells.every((cell) => cell === '')) continue;
+
+    const row = { fileName, rowNumber: index + 1 };
+    if (!header) {
+      header = parseHeader(cells, row, table);
+      continue;
+    }
+    assertNoExtraValue(cells, row, header);
+    for (const column of columns) row[column] = cells[header.indexOf(column)]?.trim() ?? '';
+    yield row;
   }
   if (!header) throw new SetupError(`${fileName} is empty`);
 }
@@ -88,11 +101,11 @@ export function readRows(files, table, handleRow) {
 /** Returns a Map from each row's value in `idColumn` to the row. */
 export function readRowsById(files, table, idColumn) {
   const rowsById = new Map();
-  readRows(files, table, (row) => {
+  for (const row of readRows(files, table)) {
     const id = row[idColumn];
     if (id === '' || rowsById.has(id)) throw createValueError(row, idColumn, 'a unique id');
     rowsById.set(id, row);
-  });
+  }
   return rowsById;
 }
 

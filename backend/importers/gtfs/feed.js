@@ -65,9 +65,9 @@ function readTrips(files, routeRowsById, stopRowsById) {
     });
   }
 
-  readRows(files, STOP_TIMES_TABLE, (row) => {
+  for (const row of readRows(files, STOP_TIMES_TABLE)) {
     // An on-demand zone has no stop.
-    if (row.location_id || row.location_group_id) return;
+    if (row.location_id || row.location_group_id) continue;
 
     const { stopRowsBySequence } = getReferencedRow(row, 'trip_id', tripsById, TRIPS_TABLE);
     const sequence = parseInteger(row, 'stop_sequence');
@@ -75,7 +75,7 @@ function readTrips(files, routeRowsById, stopRowsById) {
       throw createValueError(row, 'stop_sequence', `a unique value in trip ${row.trip_id}`);
     }
     stopRowsBySequence.set(sequence, getReferencedRow(row, 'stop_id', stopRowsById, STOPS_TABLE));
-  });
+  }
 
   return [...tripsById.values()].map(({ stopRowsBySequence, ...trip }) => ({
     ...trip,

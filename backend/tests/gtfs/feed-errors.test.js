@@ -14,7 +14,7 @@ describe('a broken table', () => {
     ['stops.txt', '10.2,-2.5,', '10,2,-2,5', 'row 3, column 6: the header has 5 columns'],
     ['stops.txt', '10.2,-2.5,', '10.2,-2.5,X', 'row 3, column parent_station: expected an id'],
     ['stops.txt', 'B,Clinic', 'A,Clinic', 'row 3, column stop_id: expected a unique id'],
-    ['stops.txt', 'Clinic', '"Clinic', 'row 3, column stop_name: Quote Not Closed'],
+    ['stops.txt', 'Clinic', '"Clinic', 'row 3, column 2: Quote Not Closed'],
     ['routes.txt', 'R1,3', 'R1,bus', 'row 2, column route_type: expected a non-negative'],
     ['routes.txt', 'R1,3', '\n\nR1,bus', 'row 4, column route_type'],
     ['trips.txt', 'R1', 'R9', 'row 2, column route_id: expected an id from routes.txt, got "R9"'],
@@ -35,6 +35,12 @@ describe('a broken table', () => {
     expect(() => parseFeed(zipFiles({ ...VALID_FILES, 'stops.txt': stops }))).toThrow(
       'stops.txt, row 3, column stop_name: expected UTF-8 text',
     );
+  });
+
+  it('rejects a file with more than 500,000 rows', () => {
+    const archive = zipFiles({ ...VALID_FILES, 'trips.txt': ',\n'.repeat(500_001) });
+
+    expect(() => parseFeed(archive)).toThrow('trips.txt must have at most 500000 rows');
   });
 
   it('rejects an empty file', () => {
@@ -67,11 +73,11 @@ describe('a broken zip', () => {
     );
   });
 
-  it('rejects files whose declared sizes exceed 100 MB in total', () => {
+  it('rejects files whose declared sizes exceed 20 MB in total', () => {
     const archive = zipFiles(VALID_FILES, { level: 0 });
     const sizeOffset = archive.indexOf(CENTRAL_DIRECTORY_SIGNATURE) + UNCOMPRESSED_SIZE_OFFSET;
-    archive.writeUInt32LE(100_000_000, sizeOffset);
+    archive.writeUInt32LE(20_000_000, sizeOffset);
 
-    expect(() => parseFeed(archive)).toThrow('must be at most 100 MB, got 101 MB');
+    expect(() => parseFeed(archive)).toThrow('must be at most 20 MB, got 21 MB');
   });
 });
