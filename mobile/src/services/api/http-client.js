@@ -1,0 +1,50 @@
+import { SECOND_MS } from '@trofare/common/time.js';
+import axios from 'axios';
+import { selectIsOnline, updateConnection } from '../../store/connection.slice';
+import { selectToken } from '../../store/session.slice';
+import { RequestError, toRequestError } from './request-error';
+
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+/** Creates the axios client. It rejects only with RequestError, and keeps `isOnline` current. */
+export function createHttpClient({ apiUrl, httpAdapter, store, session }) {
+  const http = axios.create({
+    baseURL: apiUrl,
+    adapter: httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  function prepareRequest(config) {
+    const state = store.getState();
+    if (config.method !== 'get' && !selectIsOnline(state))
+      throw new RequestError({ code: 'offline' });
+
+    const token = selectToken(state);
+    if (token) config.headers.Authorization = `Bearer ${token}`;
+    return config;
+  }
+
+  function handleResponse(response) {
+    // With an empty data bundle, a carrier can answer 200 with its own top-up page.
+    const isCaptivePortal = response.status !== 204 && typeof response.data !== 'object';
+    store.dispatch(updateConnection({ isOnline: !isCaptivePortal }));
+    if (isCaptivePortal) throw new RequestError({ code: 'offline' });
+    return response;
+  }
+
+  async function handleFailure(error) {
+    if (error instanceof RequestError) throw error;
+
+    if (!error.response) store.dispatch(updateConnection({ isOnline: false }));
+    const requestError = toRequestError(error);
+    if (requestError.status === 401) {
+      await session.expireSession(error.config.headers.Authorization?.replace('Bearer ', ''));
+    }
+    throw requestError;
+  }
+
+  http.interceptors.request.use(prepareRequest);
+  http.interceptors.response.use(handleResponse, handleFailure);
+  return http;
+}
