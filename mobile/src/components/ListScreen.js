@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRooms } from '../hooks/useRooms';
+import { spacing } from '../styles/theme';
+import { Column } from './Layout';
+import { ScreenFrame } from './ScreenFrame';
+
+/**
+ * A screen whose `children` are followed by a recycled list of `items`, each with an `id`. With
+ * `getItemRoom`, the rows on screen receive their socket events. It takes ScreenFrame's props, and
+ * passes `listProps` to FlashList.
+ */
+export function ListScreen({
+  items,
+  renderItem,
+  getItemRoom,
+  listFooter,
+  listProps,
+  children,
+  ...frameProps
+}) {
+  const [visibleIndexes, setVisibleIndexes] = useState([]);
+  const visibleItems = visibleIndexes.map((index) => items[index]).filter(Boolean);
+  useRooms(getItemRoom ? visibleItems.map(getItemRoom) : []);
+
+  function handleViewableItemsChanged({ viewableItems }) {
+    if (getItemRoom) setVisibleIndexes(viewableItems.map(({ index }) => index));
+  }
+
+  return (
+    <ScreenFrame
+      {...frameProps}
+      renderScrollView={(header, scrollProps) => (
+        <FlashList
+          {...scrollProps}
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+          onViewableItemsChanged={handleViewableItemsChanged}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <>
+              {header}
+              <Column gap="md" style={styles.item}>
+                {children}
+              </Column>
+            </>
+          }
+          ListFooterComponent={<View style={styles.item}>{listFooter}</View>}
+          {...listProps}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

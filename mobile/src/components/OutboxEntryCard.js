@@ -1,0 +1,83 @@
+import { joinCaption } from '@trofare/common/format.js';
+import { formatFare } from '@trofare/common/money.js';
+import { QUEUE_LEVEL_TITLES } from '@trofare/common/queues.js';
+import { useSelector } from 'react-redux';
+import { useDialog } from '../hooks/useDialog';
+import { useNow } from '../hooks/useNow';
+import { useRoutes } from '../hooks/useRoutes';
+import { useServices } from '../hooks/useServices';
+import { useStations } from '../hooks/useStations';
+import { selectIsOnline } from '../store/connection.slice';
+import { formatPastTime } from '../utils/dates';
+import { describeIncidentLocation } from '../utils/descriptions';
+import { describeError } from '../utils/error-messages';
+import { INCIDENT_APPEARANCES } from '../utils/labels';
+import { Badge } from './Badge';
+import { Card } from './Card';
+import { IconButton } from './IconButton';
+import { IconCircle } from './IconCircle';
+import { Column, Row } from './Layout';
+import { Caption, Text } from './Text';
+
+const HEADING_BUILDERS = {
+  fare: ({ amount }) => ({ icon: 'cash-multiple', label: `You paid ${formatFare(amount)}` }),
+  queue: ({ level }) => ({ icon: 'account-group', label: QUEUE_LEVEL_TITLES[level] }),
+  incident: ({ type }) => INCIDENT_APPEARANCES[type],
+  post: () => ({ icon: 'forum', label: 'Your post' }),
+};
+
+function useTargetName({ kind, body }) {
+  const { stations, stationsById } = useStations();
+  const { routesById } = useRoutes({ isCacheOnly: true });
+  if (kind === 'incident') return describeIncidentLocation(body, stations);
+  return routesById.get(body.routeId)?.label ?? stationsById.get(body.stationId)?.name;
+}
+
+function StatusBadge({ entry }) {
+  const isOnline = useSelector(selectIsOnline);
+  if (entry.status === 'failed') {
+    const { title } = describeError({ code: entry.errorCode });
+    return (
+      <Badge tone="danger" icon="alert-circle-outline" label={joinCaption('Not sent', title)} />
+    );
+  }
+  const detail = isOnline ? 'sending soon' : 'sends when you are back online';
+  return <Badge tone="warning" icon="clock-outline" label={joinCaption('Pending', detail)} />;
+}
+
+/** A pending or failed write of any kind, shown where the item will appear. */
+export function OutboxEntryCard({ entry }) {
+  const { outbox } = useServices();
+  const { showConfirmation } = useDialog();
+  const now = useNow();
+  const targetName = useTargetName(entry);
+  const { icon, tone, label } = HEADING_BUILDERS[entry.kind](entry.body);
+  const text = entry.body.text ?? entry.body.note;
+
+  function confirmDiscard() {
+    showConfirmation({
+      title: 'Discard this?',
+      message: 'It has not been sent, and will be removed from your phone.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+      onConfirm: () => outbox.deleteEntry(entry.id),
+    });
+  }
+
+  return (
+    <Card>
+      <Row>
+        <IconCircle name={icon} tone={tone} />
+        <Column accessible isFlexible>
+          <Text variant="bodyStrong">{label}</Text>
+          <Caption>{joinCaption(targetName, formatPastTime(entry.createdAt, now))}</Caption>
+        </Column>
+        <IconButton icon="delete-outline" label={`Discard: ${label}`} onPress={confirmDiscard} />
+      </Row>
+      {text ? <Text>{text}</Text> : null}
+      <Row>
+        <StatusBadge entry={entry} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { joinCaption } from '@trofare/common/format.js';
+import { formatFare } from '@trofare/common/money.js';
+import { describeFareSample, findFareCaveat } from '../utils/descriptions';
+import { ListCard } from './Card';
+import { FareAmount } from './FareAmount';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { SkeletonBlock } from './Skeleton';
+import { Caption } from './Text';
+
+function RouteFare({ route, isStale }) {
+  if (route.isBundled) return <SkeletonBlock width={72} height={24} />;
+  if (route.currentFare === null) return <Icon name="plus-circle" size={26} color="primary" />;
+
+  return <FareAmount amount={route.currentFare} isStale={isStale} />;
+}
+
+/** A route with its fare, which opens Route detail. `captionPrefix` leads the second line. */
+export function RouteCard({ route, captionPrefix, now }) {
+  const navigation = useNavigation();
+  const caveat = findFareCaveat(route, now);
+  const remarks = [caveat, !route.isConfirmed && 'Unconfirmed'].filter(Boolean);
+
+  return (
+    <ListCard>
+      <ListRow
+        title={route.label}
+        subtitle={joinCaption(captionPrefix, describeFareSample(route, now))}
+        value={
+          <>
+            <RouteFare route={route} isStale={caveat !== null} />
+            {remarks.map((remark) => (
+              <Caption key={remark}>{remark}</Caption>
+            ))}
+          </>
+        }
+        spokenValue={joinCaption(route.currentFare && formatFare(route.currentFare), ...remarks)}
+        onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}
+      />
+    </ListCard>
+  );
+}

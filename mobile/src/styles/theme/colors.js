@@ -1,0 +1,72 @@
+/** The same in light and dark: the woven stripe, the minibus and everything drawn on the header. */
+const brandColors = {
+  gold: '#ffc107',
+  green: '#28a745',
+  red: '#dc3545',
+  ink: '#14202e',
+  sky: '#6db3ff',
+  silver: '#dfe4ec',
+  white: '#ffffff',
+  groundShadow: '#00204a33',
+  onHeader: '#ffffff',
+  onHeaderSecondary: '#f0f6ff',
+  onHeaderAccent: '#ffd54f',
+  headerHighlight: '#ffffff0d',
+  headerControl: '#00204a40',
+  transparent: '#00000000',
+  queueBars: { none: '#28a745', short: '#ffc107', long: '#fd7e14', very_long: '#dc3545' },
+};
+
+const accentTone = { text: brandColors.ink, tint: brandColors.gold };
+
+export const lightColors = {
+  ...brandColors,
+  header: '#0066cc',
+  primary: '#0066cc',
+  onPrimary: '#ffffff',
+  background: '#f4f6fa',
+  card: '#ffffff',
+  border: '#e4e9f0',
+  inputBorder: '#c9d2de',
+  text: '#14202e',
+  textSecondary: '#566476',
+  danger: '#a11a28',
+  backdrop: '#0c131c99',
+  toast: '#14202e',
+  onToastSecondary: '#c9d2de',
+  tones: {
+    primary: { text: '#0066cc', tint: '#e3f2fd' },
+    success: { text: '#155724', tint: '#e8f5e8' },
+    warning: { text: '#7a5b00', tint: '#fff3cd' },
+    severe: { text: '#9a3f00', tint: '#ffe8d6' },
+    danger: { text: '#a11a28', tint: '#ffebee' },
+    neutral: { text: '#566476', tint: '#e4e9f0' },
+    accent: accentTone,
+  },
+};
+
+export const darkColors = {
+  ...brandColors,
+  header: '#0a3566',
+  primary: '#6db3ff',
+  onPrimary: '#04203f',
+  background: '#0c131c',
+  card: '#17212e',
+  border: '#283547',
+  inputBorder: '#3b4b61',
+  text: '#eef2f7',
+  textSecondary: '#9fadbf',
+  danger: '#ff9aa4',
+  backdrop: '#000000b3',
+  toast: '#2f3e53',
+  onToastSecondary: '#c9d2de',
+  tones: {
+    primary: { text: '#6db3ff', tint: '#14304f' },
+    success: { text: '#86dba0', tint: '#12301d' },
+    warning: { text: '#f5d36b', tint: '#372d0c' },
+    severe: { text: '#ffb27a', tint: '#40230f' },
+    danger: { text: '#ff9aa4', tint: '#43181e' },
+    neutral: { text: '#9fadbf', tint: '#283547' },
+    accent: accentTone,
+  },
+};
