@@ -1,0 +1,5 @@
+import { createFakePermission } from './permission';
+
+export function createFakeAlertServices({ permission } = {}) {
+  return { notifications: createFakePermission(permission) };
+}

@@ -1,0 +1,87 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { DialogProvider } from '../components/DialogProvider';
+import { ToastOutlet } from '../components/ToastProvider';
+import { useServices } from '../hooks/useServices';
+import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { createProfileQuery } from '../services/api/profile.api';
+import { selectPreferences } from '../store/preferences.slice';
+import { selectIsSessionExpired, selectUserId } from '../store/session.slice';
+import { useTheme } from '../styles/theme';
+import { listFeatureEntries } from './features';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+const SHEET_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: 150,
+};
+
+function renderScreenLayout({ children }) {
+  return (
+    <>
+      <DialogProvider>{children}</DialogProvider>
+      <ToastOutlet />
+    </>
+  );
+}
+
+function renderScreens(groupName) {
+  return listFeatureEntries(groupName).map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component} />
+  ));
+}
+
+function useIsAdmin() {
+  const { http } = useServices();
+  const { data: user } = useQuery(createProfileQuery(http, useSelector(selectUserId)));
+  return user?.role === 'admin';
+}
+
+export function RootNavigator() {
+  const { colors } = useTheme();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const isOnboarded = useSelector((state) => selectPreferences(state).isOnboarded);
+  const isSessionExpired = useSelector(selectIsSessionExpired);
+  const isAdmin = useIsAdmin();
+  const navigationTheme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+
+  useEffect(() => {
+    if (isReady && isSessionExpired) navigationRef.navigate('SignIn', { purpose: 'continue' });
+  }, [isReady, isSessionExpired, navigationRef]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        {isOnboarded ? (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        ) : (
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="Permissions" component={PermissionsScreen} />
+          </>
+        )}
+        {renderScreens('screens')}
+        {isAdmin && renderScreens('adminScreens')}
+        <Stack.Group screenOptions={SHEET_OPTIONS}>{renderScreens('sheets')}</Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,106 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Column, Divider, Row } from '../../../components/Layout';
+import { StationPicker } from '../../../components/StationPicker';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useRouteSuggestion } from '../../../hooks/useRouteSuggestion';
+import { useStations } from '../../../hooks/useStations';
+import { createStylesHook, radius, spacing } from '../../../styles/theme';
+import { joinSpokenLabel } from '../../../utils/descriptions';
+
+const PROMPTS = { origin: 'From which station?', dest: 'Where to?' };
+
+function StationSlot({ prompt, station, onPress, onClear }) {
+  const styles = useStyles();
+  return (
+    <Row gap="none">
+      <Touchable
+        aria-label={joinSpokenLabel(prompt, station?.name)}
+        onPress={onPress}
+        style={styles.slot}
+      >
+        <Text variant={station ? 'bodyStrong' : 'input'} color={station ? 'text' : 'textSecondary'}>
+          {station?.name ?? prompt}
+        </Text>
+      </Touchable>
+      {station && <IconButton icon="close" label={`Clear ${station.name}`} onPress={onClear} />}
+    </Row>
+  );
+}
+
+export function TripSearchCard({ origin, dest, onChange }) {
+  const styles = useStyles();
+  const { stations } = useStations();
+  const openSuggestion = useRouteSuggestion();
+  const [openSlotName, setOpenSlotName] = useState(null);
+  const trotroStations = useMemo(() => stations.filter(({ kind }) => kind !== 'rail'), [stations]);
+  const search = { origin, dest };
+
+  function renderSlot(slotName) {
+    return (
+      <StationSlot
+        prompt={PROMPTS[slotName]}
+        station={search[slotName]}
+        onPress={() => setOpenSlotName(slotName)}
+        onClear={() => onChange({ ...search, [slotName]: undefined })}
+      />
+    );
+  }
+
+  function suggestMissingStation(name) {
+    setOpenSlotName(null);
+    openSuggestion({ ...search, [openSlotName]: { name } });
+  }
+
+  return (
+    <Row gap="sm" style={styles.card}>
+      <Column align="center" gap="xs" style={styles.markers}>
+        <Icon name="circle-outline" size={14} color="primary" />
+        <View style={styles.connector} />
+        <Icon name="circle" size={14} color="primary" />
+      </Column>
+      <Column isFlexible>
+        {renderSlot('origin')}
+        <Divider />
+        {renderSlot('dest')}
+      </Column>
+      <IconButton
+        icon="swap-vertical"
+        label="Swap stations"
+        variant="tonal"
+        onPress={() => onChange({ origin: dest, dest: origin })}
+      />
+      {openSlotName && (
+        <StationPicker
+          title={PROMPTS[openSlotName]}
+          stations={trotroStations}
+          onSelect={(station) => onChange({ ...search, [openSlotName]: station })}
+          onClose={() => setOpenSlotName(null)}
+          renderEmptyAction={(query) => (
+            <Button
+              label="Suggest a route"
+              variant="tonal"
+              onPress={() => suggestMissingStation(query)}
+            />
+          )}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { paddingHorizontal: spacing.md, borderRadius: radius.card, backgroundColor: colors.card },
+  markers: { paddingHorizontal: spacing.xs },
+  connector: {
+    width: 2,
+    height: 26,
+    borderRadius: radius.pill,
+    backgroundColor: colors.inputBorder,
+  },
+  slot: { flex: 1, paddingVertical: spacing.sm },
+}));
