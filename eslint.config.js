@@ -120,6 +120,11 @@ export default defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
+  {
+    files: ['e2e/**/*.js'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   {
     files: TEST_FILES,
     extends: [jestPlugin.configs['flat/recommended']],
