@@ -2,7 +2,7 @@ import AsyncLock from 'async-lock';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
-import { connectDatabase } from './config/database.js';
+import { ACQUIRE_TIMEOUT_MS, connectDatabase, SERVER_TIMEOUT_OPTIONS } from './config/database.js';
 import { assertDatabaseMigrated } from './config/migrator.js';
 import { startScheduledJobs } from './jobs/scheduler.js';
 import { verifyAuthSecret } from './services/auth-secret.service.js';
@@ -18,7 +18,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
  * `{ port, context, stopServer }`, where `context` is the first parameter of every service.
  */
 export async function startServer({ settings, clock, logger, gateways }) {
-  const { sequelize, models } = connectDatabase(settings.DATABASE_URL);
+  const { sequelize, models } = connectDatabase(settings.DATABASE_URL, SERVER_TIMEOUT_OPTIONS);
   await assertDatabaseMigrated(sequelize);
   await verifyAuthSecret({ settings, models });
 
@@ -37,7 +37,7 @@ export async function startServer({ settings, clock, logger, gateways }) {
     models,
     io,
     cache: createCache({ io, clock }),
-    locks: new AsyncLock({ maxPending: Infinity }),
+    locks: new AsyncLock({ maxPending: Infinity, timeout: ACQUIRE_TIMEOUT_MS }),
     rateLimiters: createRateLimiters({ settings, sequelize }),
   };
   const app = createApp(context);
