@@ -720,7 +720,7 @@ paths:
         '200': { $ref: '#/components/responses/Post' }
         '201': { $ref: '#/components/responses/Post' }
         '404': { $ref: '#/components/responses/NotFound' }
-        '409': { $ref: '#/components/responses/Conflict', description: 'conflict' }
+        '409': { $ref: '#/components/responses/Conflict', description: 'post_deleted, conflict' }
         default: { $ref: '#/components/responses/CommonError' }
 
   /posts/{id}:
@@ -1364,6 +1364,7 @@ components:
         - 401 `unauthorized`: the token is missing or revoked.
         - 403 `forbidden`: the caller is not the author, or not an admin.
         - 403 `suspended`: the caller may not publish.
+        - 409 `conflict`: a value is in use, or a simultaneous request deleted something needed.
         - 413 `body_too_large`: the JSON body exceeds 16 KiB.
         - 415 `unsupported_media_type`: the body is not JSON.
         - 429 `rate_limited`: see `Retry-After`.
@@ -1386,6 +1387,7 @@ components:
                         unauthorized,
                         forbidden,
                         suspended,
+                        conflict,
                         body_too_large,
                         unsupported_media_type,
                         rate_limited,
@@ -1454,6 +1456,7 @@ components:
                         conflict,
                         report_limit,
                         report_deleted,
+                        post_deleted,
                         incident_expired,
                         delay_window_closed,
                         edit_window_closed,

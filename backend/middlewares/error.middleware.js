@@ -1,4 +1,4 @@
-import { UniqueConstraintError } from 'sequelize';
+import { ForeignKeyConstraintError, UniqueConstraintError } from 'sequelize';
 import {
   ApiError,
   createDatabaseUnavailableError,
@@ -23,6 +23,9 @@ function toApiError(error) {
       `${Object.keys(error.fields).join(', ')} is already in use`,
     );
   }
+  if (error instanceof ForeignKeyConstraintError) {
+    return new ApiError(409, 'conflict', `a row that ${error.table} references was deleted`);
+  }
   if (error.status in ERROR_CODES_BY_STATUS) {
     // JSON.parse quotes its input, which can hold an email address or a sign-in code.
     const message = error.type === 'entity.parse.failed' ? 'body is not valid JSON' : error.message;
@@ -37,8 +40,9 @@ export function rejectUnknownPath(req) {
 
 export function handleError(error, req, res, _next) {
   const { status, code, message, fields, retryAfterSeconds } = toApiError(error);
-  if (status >= 500)
+  if (status >= 500) {
     logError(req.context.logger, `${req.method} request failed with ${code}`, error);
+  }
   if (retryAfterSeconds) res.set('Retry-After', String(retryAfterSeconds));
   res.status(status).json({ error: { code, message, fields } });
 }

@@ -1,6 +1,7 @@
 import { defineAuthSecret } from './auth-secret.model.js';
 import { defineBlock } from './block.model.js';
 import { defineCommuteAlert } from './commute-alert.model.js';
+import { defineDeletedPost } from './deleted-post.model.js';
 import { defineDeparture } from './departure.model.js';
 import { defineFareChange } from './fare-change.model.js';
 import { defineFareReport } from './fare-report.model.js';
@@ -48,6 +49,7 @@ export function defineModels(sequelize) {
     AuthSecret: defineAuthSecret(sequelize),
     Block: defineBlock(sequelize),
     CommuteAlert: defineCommuteAlert(sequelize),
+    DeletedPost: defineDeletedPost(sequelize),
     Departure: defineDeparture(sequelize),
     FareChange: defineFareChange(sequelize),
     FareReport: defineFareReport(sequelize),

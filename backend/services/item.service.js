@@ -11,7 +11,12 @@ import {
 import { recalculateFareSummary } from './fare-summary.service.js';
 import { deleteOwnerlessPhotos } from './photo.service.js';
 import { forfeitPoints } from './point.service.js';
-import { getRow, lockRow, runUserTransaction } from './transaction.service.js';
+import {
+  createRowNotFoundError,
+  getRow,
+  lockRow,
+  runUserTransaction,
+} from './transaction.service.js';
 
 export function getItemModel({ models }, kind) {
   return models[MODEL_NAMES_BY_ITEM_KIND[kind]];
@@ -30,7 +35,8 @@ export async function changeItem(context, { kind, id, authorId }, applyChange) {
 
   const { item, author, route } = await runUserTransaction(
     context,
-    { userId },
+    // The item is deleted with its author, who may not be the caller.
+    { userId, createMissingUserError: () => createRowNotFoundError(model, id) },
     async (scope, user) => {
       const fareRoute =
         kind === 'fare'
@@ -67,7 +73,11 @@ export async function deleteItem(context, itemKey) {
       const { models, transaction } = scope;
       await models.Flag.destroy({ where: { kind, itemId: id }, transaction });
       await item.destroy({ transaction });
-      if (kind !== 'post') await forfeitPoints(scope, author, id);
+      if (kind === 'post') {
+        await models.DeletedPost.create({ id, userId: author.id }, { transaction });
+      } else {
+        await forfeitPoints(scope, author, id);
+      }
       if (item.photoKey) {
         await models.Photo.update({ userId: null }, { where: { key: item.photoKey }, transaction });
       }

@@ -32,6 +32,9 @@ export function createPost(context, userId, input) {
     if (earlierPost && earlierPost.userId !== userId) {
       throw new ApiError(409, 'conflict', `id ${input.id} belongs to another post`);
     }
+    if (await models.DeletedPost.findByPk(input.id, { transaction })) {
+      throw new ApiError(409, 'post_deleted', `post ${input.id} was deleted`);
+    }
     if (!earlierPost) {
       await assertAttachmentsExist(scope, userId, input);
       await models.Post.create({ ...input, userId, createdAt: now }, { transaction });

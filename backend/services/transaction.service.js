@@ -1,7 +1,7 @@
 // A `scope` is the context plus the open `transaction` and the transaction's `now`.
 // To prevent deadlocks, rows are locked in this order: user, route or station, item.
 import { Transaction } from 'sequelize';
-import { createNotFoundError } from '../utils/errors.js';
+import { createNotFoundError, createUnauthorizedError } from '../utils/errors.js';
 
 export function runTransaction(context, runInScope) {
   return context.sequelize.transaction((transaction) =>
@@ -9,11 +9,15 @@ export function runTransaction(context, runInScope) {
   );
 }
 
+export function createRowNotFoundError(model, id) {
+  // Table names are plural and error codes are singular: fare_reports, fare_report_not_found.
+  return createNotFoundError(model.tableName.slice(0, -1), id);
+}
+
 /** Returns the row of `model` with the primary key `id`, or rejects with 404. */
 export async function getRow(model, id, options) {
   const row = await model.findByPk(id, options);
-  // Table names are plural and error codes are singular: fare_reports, fare_report_not_found.
-  if (!row) throw createNotFoundError(model.tableName.slice(0, -1), id);
+  if (!row) throw createRowNotFoundError(model, id);
   return row;
 }
 
@@ -43,15 +47,22 @@ export async function acquireAdvisoryLock({ sequelize, transaction }, lockName) 
 
 /**
  * Calls `runInScope(scope, user)` in a transaction that holds the user's row lock. `targetKey`
- * names a contended row that the transaction will also lock.
+ * names a contended row that the transaction will also lock. `createMissingUserError` returns the
+ * error for an account that was deleted while the request waited.
  *
  * Writers first wait in memory, because one that waits on a row lock holds a pool connection, and
  * enough of those would stall every read.
  */
-export function runUserTransaction(context, { userId, targetKey }, runInScope) {
+export function runUserTransaction(
+  context,
+  { userId, targetKey, createMissingUserError = createUnauthorizedError },
+  runInScope,
+) {
   return context.locks.acquire([`user:${userId}`, targetKey].filter(Boolean), () =>
-    runTransaction(context, async (scope) =>
-      runInScope(scope, await lockRow(scope, scope.models.User, userId)),
-    ),
+    runTransaction(context, async (scope) => {
+      const [user] = await lockRows(scope, scope.models.User, [userId]);
+      if (!user) throw createMissingUserError();
+      return runInScope(scope, user);
+    }),
   );
 }

@@ -1,13 +1,16 @@
 import { UniqueConstraintError } from 'sequelize';
-import { ApiError } from '../utils/errors.js';
+import { ApiError, createUnauthorizedError } from '../utils/errors.js';
 import { createAuthSubject } from '../utils/hashes.js';
 import { generateNickname } from '../utils/nicknames.js';
-import { getRow, lockRow, runUserTransaction } from './transaction.service.js';
+import { lockRow, runUserTransaction } from './transaction.service.js';
 
 const MAX_NICKNAME_DIGIT_COUNT = 7;
 
-export function getUser({ models }, userId) {
-  return getRow(models.User, userId);
+/** Returns the caller's account, or rejects with 401 if it was deleted during the request. */
+export async function getUser({ models }, userId) {
+  const user = await models.User.findByPk(userId);
+  if (!user) throw createUnauthorizedError();
+  return user;
 }
 
 export async function findOrCreateUser({ models, clock, transaction }, authSubject) {
