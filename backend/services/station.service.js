@@ -6,14 +6,12 @@ import {
 } from '@trofare/common/queues.js';
 import { Op, QueryTypes } from 'sequelize';
 import { AUTHOR_INCLUDE, NEWEST_REPORT_FIRST } from '../models/shared-definitions.js';
-import { loadNetwork } from './network.service.js';
 import { getRow } from './transaction.service.js';
 
 const LISTED_QUEUE_REPORT_COUNT = 50;
 
-export async function listStations(context) {
-  const { stationsById } = await loadNetwork(context);
-  return [...stationsById.values()];
+export function listStations({ models }) {
+  return models.Station.findAll({ order: ['id'], raw: true });
 }
 
 /** Returns the newest report of each chart interval, so that a busy station's chart stays whole. */

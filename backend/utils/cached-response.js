@@ -21,7 +21,6 @@ export async function sendCachedJson(req, res, cacheKey, loadResponse) {
 
   res.set({
     'Content-Type': 'application/json; charset=utf-8',
-    'Cache-Control': 'no-cache',
     ETag: etag,
     Vary: 'Accept-Encoding',
   });
