@@ -31,14 +31,16 @@ async function reevaluateOutliers({ models, transaction }, routeId, outliers) {
   }
 }
 
-/** Re-evaluates the uncounted outliers that a new report can corroborate, itself included. */
-export async function corroborateWithNewReport(scope, { routeId, amountPesewas }) {
+/** Re-evaluates the uncounted outliers that `report` can corroborate, itself included. */
+export async function corroborateWithReport(scope, report) {
+  const { routeId, amountPesewas } = report;
   const uncountedOutliers = await listOutliers(scope, { routeId, isCounted: false });
   const similarOutliers = uncountedOutliers.filter((outlier) => {
     const { minPesewas, maxPesewas } = getCorroborationRange(outlier.amountPesewas);
     return amountPesewas >= minPesewas && amountPesewas <= maxPesewas;
   });
   await reevaluateOutliers(scope, routeId, similarOutliers);
+  if (report.isOutlier) await report.reload({ transaction: scope.transaction });
 }
 
 export async function reevaluateRouteOutliers(scope, routeId) {

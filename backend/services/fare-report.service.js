@@ -4,7 +4,7 @@ import { toPesewas } from '@trofare/common/money.js';
 import { DAY_MS } from '@trofare/common/time.js';
 import { Op } from 'sequelize';
 import { ApiError } from '../utils/errors.js';
-import { corroborateWithNewReport } from './corroboration.service.js';
+import { corroborateWithReport } from './corroboration.service.js';
 import { publishNewFareReport } from './event.service.js';
 import {
   loadFareSample,
@@ -41,8 +41,7 @@ async function insertFareReport(scope, sharedValues, { routeId, amount, vehicle,
     { ...sharedValues, ...classifyAmount(amount, route.fareSummary), routeId, vehicle, note },
     { transaction },
   );
-  await corroborateWithNewReport(scope, report);
-  if (report.isOutlier) await report.reload({ transaction });
+  await corroborateWithReport(scope, report);
   await recalculateFareSummary(scope, route);
   return { report, route };
 }
@@ -68,6 +67,7 @@ async function changeAmount(scope, { item: report, author }, amount) {
   await report.update(classifyAmount(amount, calculateCurrentFare(otherReports, now)), {
     transaction,
   });
+  await corroborateWithReport(scope, report);
   if (report.isOutlier) await forfeitPoints(scope, author, report.id);
 }
 
