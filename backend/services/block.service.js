@@ -4,8 +4,9 @@ import { getRow } from './transaction.service.js';
 
 export async function blockPostAuthor({ models, clock }, userId, postId) {
   const { userId: authorId } = await getRow(models.Post, postId);
-  if (authorId === userId)
+  if (authorId === userId) {
     throw new ApiError(403, 'own_item', `post ${postId} belongs to the caller`);
+  }
 
   await models.Block.bulkCreate([{ userId, authorId, createdAt: clock.now() }], {
     ignoreDuplicates: true,

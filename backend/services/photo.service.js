@@ -27,8 +27,9 @@ export async function loadPhoto({ models, gateways }, { photoKey, size, session 
     include: { association: 'post', attributes: ['status'] },
   });
   const isPrivileged = session && (session.userId === photo.userId || session.role === 'admin');
-  if (photo.post?.status !== 'visible' && !isPrivileged)
+  if (photo.post?.status !== 'visible' && !isPrivileged) {
     throw createNotFoundError('photo', photoKey);
+  }
 
   return gateways.media.loadFile(getFileName(photoKey, size));
 }

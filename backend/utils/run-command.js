@@ -8,6 +8,9 @@ function describeFailure(error) {
     const reason = error.message || error.parent.code;
     return `Cannot connect to PostgreSQL (${reason}). Set DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/DATABASE in the environment or in .env.`;
   }
+  if (error.syscall === 'listen') {
+    return `Cannot listen on ${error.address}:${error.port} (${error.code}). Set another HOST or PORT.`;
+  }
   return error;
 }
 

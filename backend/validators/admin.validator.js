@@ -23,7 +23,9 @@ import {
 } from './fields.js';
 
 const label = createNullableTextField({ maxLength: MAX_LABEL_LENGTH });
-const stationIds = Joi.array().items(textId).max(MAX_STATIONS_PER_PATH).unique();
+// Joi's default comparison is recursive, so deeply nested input would overflow the stack.
+const uniqueArray = Joi.array().unique(Object.is);
+const stationIds = uniqueArray.items(textId).max(MAX_STATIONS_PER_PATH);
 
 function requireFields(schema, fieldNames) {
   return schema.fork(fieldNames, (field) => field.required());
@@ -82,7 +84,7 @@ export const updateDepartureSchema = Joi.object({
   fromStationId: textId,
   toStationId: textId,
   departTime: clockTime,
-  days: Joi.array().items(number.integer().min(0).less(DAYS_PER_WEEK)).min(1).unique(),
+  days: uniqueArray.items(number.integer().min(0).less(DAYS_PER_WEEK)).min(1),
   // null clears the delay flag.
   delayedFlagAt: Joi.valid(null),
 }).min(1);

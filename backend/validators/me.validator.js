@@ -10,7 +10,9 @@ export const updateMeSchema = Joi.object({
     maxLength: MAX_DISPLAY_NAME_LENGTH,
   })
     .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' '),
+    .replace(/\s+/g, ' ')
+    // Joi trims before it replaces, so a removal can expose a space at either end.
+    .replace(/^ | $/g, ''),
   savedRouteId: textId.allow(null),
   morningTime: clockTime,
   afternoonTime: clockTime,

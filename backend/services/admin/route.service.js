@@ -21,8 +21,9 @@ async function insertRoute(scope, input) {
   const id = createRouteId(input.originStationId, input.destStationId);
   const existingRoute = await models.Route.findByPk(id, { paranoid: false, transaction });
   if (!existingRoute) return saveRoute(scope, models.Route.build({ ...input, id }));
-  if (!existingRoute.isSoftDeleted())
+  if (!existingRoute.isSoftDeleted()) {
     throw new ApiError(409, 'route_exists', `route ${id} already exists`);
+  }
 
   await existingRoute.restore({ transaction });
   return saveRoute(scope, existingRoute.set(input));
