@@ -4,6 +4,8 @@ import {
   createItem,
   createTestUser,
   describeError,
+  getBody,
+  getRouteDetail,
   GUEST,
   postFareReport,
   ROUTE_ID,
@@ -52,6 +54,14 @@ it.each(['/routes', '/stations', '/departures'])(
   },
 );
 
+it('does not fill the station list from an older cache entry', async () => {
+  await getRouteDetail();
+
+  await seedStarterNetwork(testServer.context);
+
+  expect((await getBody('/stations')).stations.map(({ id }) => id)).toContain('achimota');
+});
+
 it('sends plain JSON to a client that does not accept gzip', async () => {
   const response = await sendRequest(GUEST, 'GET', '/routes').set('Accept-Encoding', 'identity');
 
@@ -89,4 +99,14 @@ it('returns 415 for a form body', async () => {
   const response = await sendRequest(GUEST, 'POST', '/auth/request-code', 'email=a@trofare.test');
 
   expect(describeError(response)).toBe('415 unsupported_media_type');
+});
+
+it.each([
+  '/routes',
+  '/posts',
+  '/leaderboard',
+  `/routes/${ROUTE_ID}/watch-payload`,
+  '/routes/unknown',
+])("makes a phone's HTTP cache revalidate %s", async (url) => {
+  expect((await sendRequest(GUEST, 'GET', url)).headers['cache-control']).toBe('no-cache');
 });

@@ -53,3 +53,12 @@ export async function resetDatabase({ sequelize, models }) {
   await emptyTables(sequelize);
   await insertTestNetwork(models);
 }
+
+/** Returns every row of every table as text. */
+export async function dumpTables({ sequelize }) {
+  const tableNames = await sequelize.getQueryInterface().showAllTables();
+  const [rows] = await sequelize.query(
+    tableNames.map((name) => `SELECT ${name}::text AS text FROM ${name}`).join(' UNION ALL '),
+  );
+  return rows.map(({ text }) => text).join('\n');
+}

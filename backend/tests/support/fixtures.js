@@ -3,6 +3,7 @@ import { createSession } from '../../services/session.service.js';
 import { findOrCreateUser } from '../../services/user.service.js';
 import { createAuthSubject } from '../../utils/hashes.js';
 import {
+  describeError,
   getRouteDetail,
   postFareReport,
   postIncident,
@@ -67,8 +68,13 @@ export async function createRouteWithFares(amounts, reportFields = {}) {
 /** Sends `POST url` as each of `userCount` new users, and returns them. */
 export async function postAsNewUsers(url, userCount) {
   const users = await createTestUsers(userCount);
-  await Promise.all(users.map((user) => sendRequest(user, 'POST', url)));
+  const responses = await Promise.all(users.map((user) => sendRequest(user, 'POST', url)));
+  expect(responses.filter(({ ok }) => !ok).map(describeError)).toEqual([]);
   return users;
+}
+
+export async function sendAdminRequest(method, url, body) {
+  return sendRequest(await createTestAdmin(), method, url, body);
 }
 
 /** `action` is `hide`, `restore` or `suspend-author`. */

@@ -73,3 +73,16 @@ export function requestCode(email, caller = GUEST) {
 export function verifyCode(email, code, caller = GUEST) {
   return sendRequest(caller, 'POST', '/auth/verify-code', { email, code });
 }
+
+export function postRouteSuggestion(user, fields) {
+  return sendRequest(user, 'POST', '/route-suggestions', {
+    originStationId: 'madina',
+    destName: 'Oyibi',
+    ...fields,
+  });
+}
+
+/** Returns a caller that sends the requests of `user` to another `instance`. */
+export function bindToInstance(user, { baseUrl }) {
+  return { ...user, baseUrl };
+}

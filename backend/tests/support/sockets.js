@@ -1,6 +1,7 @@
 import { io } from 'socket.io-client';
 import { GUEST } from './requests.js';
 import { registerCleanup, testServer } from './server.js';
+import { waitUntil } from './wait.js';
 
 /** Resolves to the payload of the socket's next `eventName`. */
 export function waitForEvent(socket, eventName) {
@@ -43,4 +44,14 @@ export async function recordEvents(rooms, runAction) {
   await runAction();
   await flushEvents();
   return events.filter(({ name }) => name !== 'marker');
+}
+
+/** Waits until `instance` receives the events of the test file's instance. */
+export async function waitForEventDelivery(instance) {
+  let isDelivered = false;
+  instance.context.io.once('probe', () => (isDelivered = true));
+  await waitUntil(() => {
+    testServer.context.io.serverSideEmit('probe');
+    return isDelivered;
+  });
 }

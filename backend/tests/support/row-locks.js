@@ -1,0 +1,23 @@
+import { runWithDatabase } from '../../../dev/database.js';
+import { ROUTE_ID } from './database.js';
+import { testServer } from './server.js';
+import { waitUntil } from './wait.js';
+
+/** Calls `runAction` while ROUTE_ID is locked, which keeps a fare report on it in progress. */
+export function runWithRouteLocked(runAction) {
+  return runWithDatabase(testServer.databaseUrl, ({ sequelize, models }) =>
+    sequelize.transaction(async (transaction) => {
+      await models.Route.findByPk(ROUTE_ID, { transaction, lock: true });
+      return runAction();
+    }),
+  );
+}
+
+export function waitForBlockedQuery() {
+  return waitUntil(async () => {
+    const [rows] = await testServer.context.sequelize.query(
+      "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    );
+    return rows.length > 0;
+  });
+}
