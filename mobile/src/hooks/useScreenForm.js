@@ -57,5 +57,10 @@ export function useScreenForm({ defaultValues, saveValues, getFieldError }) {
     return form.handleSubmit(submitValues)();
   }
 
-  return { form, submitForm, isSubmitting: isSubmitting || isSaved };
+  return {
+    form,
+    submitForm,
+    closeForm: () => setIsSaved(true),
+    isSubmitting: isSubmitting || isSaved,
+  };
 }

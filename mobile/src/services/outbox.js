@@ -28,6 +28,7 @@ function calculateAgeSeconds(entry) {
 export function createOutbox(services) {
   const { device, store, queryClient, http } = services;
   const backoff = createBackoff(flushOutbox);
+  const deliveryListeners = new Set();
   let isFlushing = false;
 
   async function loadOutbox() {
@@ -54,7 +55,8 @@ export function createOutbox(services) {
   /** Sends `entry`, or marks it as failed when the server refuses it. Rejects when it should be retried. */
   async function deliverEntry(entry) {
     try {
-      await sendEntry(entry);
+      const result = await sendEntry(entry);
+      deliveryListeners.forEach((listener) => listener(result));
     } catch (error) {
       if (error.isRetryable || error.code === 'unauthorized') throw error;
 
@@ -122,5 +124,11 @@ export function createOutbox(services) {
     };
   }
 
-  return { loadOutbox, startOutbox, submitWrite, deleteEntry };
+  /** Calls `listener(result)` for each pending entry that is accepted. Returns the unsubscribe function. */
+  function onDelivery(listener) {
+    deliveryListeners.add(listener);
+    return () => deliveryListeners.delete(listener);
+  }
+
+  return { loadOutbox, startOutbox, submitWrite, deleteEntry, onDelivery };
 }

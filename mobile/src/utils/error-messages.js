@@ -2,12 +2,14 @@ import { formatCount } from '@trofare/common/format.js';
 import { MAX_FARE_REPORTS_PER_ROUTE_PER_DAY } from '@trofare/common/limits.js';
 
 const DEFAULT_TEXT = ['Something went wrong', 'It is not your fault. Please try again.'];
+const POST_REMOVED_TEXT = ['That post is gone', 'It has been removed.'];
 const REPORT_REMOVED_TEXT = ['That report is gone', 'It has been removed.'];
 
 /** `[title, message]` for each error code that a user can meet. */
 const TEXT_BY_CODE = {
   offline: ['Needs connection', 'Check your signal or data bundle, then try again.'],
   timeout: ['The network is too slow', 'Check your signal, then try again.'],
+  canceled: ['Upload stopped', 'Your post has not been sent.'],
   unauthorized: ['Please sign in again', 'You were signed out on this phone.'],
   forbidden: ['Not allowed', 'Your account cannot do this.'],
   suspended: ['Your account is suspended', 'You can still read, but not report or post.'],
@@ -22,7 +24,8 @@ const TEXT_BY_CODE = {
   station_not_found: ['This station was removed', 'It is no longer in TroFare.'],
   rail_line_not_found: ['This line was removed', 'It is no longer in the timetable.'],
   departure_not_found: ['This train was removed', 'It is no longer in the timetable.'],
-  post_not_found: ['That post is gone', 'It has been removed.'],
+  post_not_found: POST_REMOVED_TEXT,
+  post_deleted: POST_REMOVED_TEXT,
   report_deleted: REPORT_REMOVED_TEXT,
   fare_report_not_found: REPORT_REMOVED_TEXT,
   queue_report_not_found: REPORT_REMOVED_TEXT,

@@ -1,3 +1,4 @@
+import { OutboxDeliveryToast } from '../../components/OutboxDeliveryToast';
 import { FaresScreen } from '../../screens/fares/FaresScreen';
 import { OutboxScreen } from '../../screens/outbox/OutboxScreen';
 import { ReportFareSheet } from '../../screens/report-fare/ReportFareSheet';
@@ -8,4 +9,5 @@ export const FARES_FEATURE = {
   tabs: { Fares: FaresScreen },
   screens: { RouteDetail: RouteDetailScreen, SignIn: SignInScreen, Outbox: OutboxScreen },
   sheets: { ReportFare: ReportFareSheet },
+  observers: { OutboxDeliveryToast },
 };

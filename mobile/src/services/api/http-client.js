@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@trofare/common/time.js';
-import axios from 'axios';
+import axios, { isCancel } from 'axios';
 import { selectIsOnline, updateConnection } from '../../store/connection.slice';
 import { selectToken } from '../../store/session.slice';
 import { RequestError, toRequestError } from './request-error';
@@ -35,6 +35,7 @@ export function createHttpClient({ apiUrl, httpAdapter, store, session }) {
 
   async function handleFailure(error) {
     if (error instanceof RequestError) throw error;
+    if (isCancel(error)) throw new RequestError({ code: 'canceled' });
 
     if (!error.response) store.dispatch(updateConnection({ isOnline: false }));
     const requestError = toRequestError(error);
