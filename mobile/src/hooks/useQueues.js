@@ -4,9 +4,15 @@ import { createQueuesQuery } from '../services/api/queue.api';
 import { useLiveQuery } from './useScreenQuery';
 import { useServices } from './useServices';
 
-/** `queuesByStationId` holds only the queues that are current at `now`. */
-export function useQueues(now) {
-  const queuesQuery = useLiveQuery(createQueuesQuery(useServices().http));
+/**
+ * `queuesByStationId` holds only the queues that are current at `now`. `isCacheOnly` saves the
+ * download.
+ */
+export function useQueues(now, { isCacheOnly = false } = {}) {
+  const queuesQuery = useLiveQuery({
+    ...createQueuesQuery(useServices().http),
+    enabled: !isCacheOnly,
+  });
   const queuesByStationId = useMemo(() => {
     const currentQueues = (queuesQuery.data ?? []).filter((queue) =>
       isQueueReportCurrent(queue, now),

@@ -1,6 +1,6 @@
 import { STARTER_STATIONS } from '@trofare/common/network/index.js';
 import { HOUR_MS } from '@trofare/common/time.js';
-import { STATIONS_KEY } from '../query-keys';
+import { getStationKey, STATIONS_KEY } from '../query-keys';
 
 export function createStationsQuery(http) {
   return {
@@ -9,5 +9,12 @@ export function createStationsQuery(http) {
     initialData: STARTER_STATIONS,
     initialDataUpdatedAt: 0,
     staleTime: HOUR_MS,
+  };
+}
+
+export function createStationQuery(http, stationId) {
+  return {
+    queryKey: getStationKey(stationId),
+    queryFn: async () => (await http.get(`/stations/${stationId}`)).data,
   };
 }

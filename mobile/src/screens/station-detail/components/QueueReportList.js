@@ -1,0 +1,79 @@
+import { joinCaption } from '@trofare/common/format.js';
+import { formatQueueWait, QUEUE_HISTORY_MS, QUEUE_LEVEL_TITLES } from '@trofare/common/queues.js';
+import { calculateAgeMs } from '@trofare/common/time.js';
+import { Avatar } from '../../../components/Avatar';
+import { ExpandableListCard } from '../../../components/ExpandableListCard';
+import { ListRow } from '../../../components/ListRow';
+import { LiveStatus } from '../../../components/LiveStatus';
+import { OutboxEntryCard } from '../../../components/OutboxEntryCard';
+import { QueueBadge } from '../../../components/QueueBadge';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Caption } from '../../../components/Text';
+import { useDialog } from '../../../hooks/useDialog';
+import { useItemActions } from '../../../hooks/useItemActions';
+import { useOutboxEntries } from '../../../hooks/useOutboxEntries';
+import { formatPastTime } from '../../../utils/dates';
+import { LEVEL_APPEARANCES } from '../../../utils/labels';
+
+const COLLAPSED_REPORT_COUNT = 2;
+
+function QueueReportRow({ report, actions, now }) {
+  const { showMenu } = useDialog();
+  const { author, level, waitMin, observedAt } = report;
+  const waitText = waitMin === null ? null : formatQueueWait(report);
+  const openMenu = () => showMenu({ title: `Report by ${author.displayName}`, actions });
+
+  return (
+    <ListRow
+      leading={<Avatar displayName={author.displayName} />}
+      title={author.displayName}
+      subtitle={joinCaption(LEVEL_APPEARANCES[author.level].label, formatPastTime(observedAt, now))}
+      value={
+        <>
+          <QueueBadge level={level} />
+          {waitText ? <Caption>{waitText}</Caption> : null}
+        </>
+      }
+      spokenValue={joinCaption(QUEUE_LEVEL_TITLES[level], waitText)}
+      onPress={actions.length > 0 ? openMenu : undefined}
+    />
+  );
+}
+
+export function QueueReportList({ stationId, detailQuery, now }) {
+  const { listReportActions } = useItemActions('queue');
+  // A cached reply can hold reports that have since left the history.
+  const reports = (detailQuery.data?.queueReports ?? []).filter(
+    ({ observedAt }) => calculateAgeMs(observedAt, now) <= QUEUE_HISTORY_MS,
+  );
+  const entries = useOutboxEntries('queue', reports).filter(
+    ({ body }) => body.stationId === stationId,
+  );
+  if (reports.length === 0 && entries.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title="Latest reports">
+        <LiveStatus query={detailQuery} />
+      </SectionHeader>
+      {entries.map((entry) => (
+        <OutboxEntryCard key={entry.id} entry={entry} />
+      ))}
+      {reports.length > 0 && (
+        <ExpandableListCard
+          items={reports}
+          collapsedCount={COLLAPSED_REPORT_COUNT}
+          hiddenItemsText="earlier"
+          renderItem={(report) => (
+            <QueueReportRow
+              key={report.id}
+              report={report}
+              actions={listReportActions(report)}
+              now={now}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}
