@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { useLargeText } from '../../../hooks/useLargeText';
+import { LEVEL_APPEARANCES } from '../../../utils/labels';
+import { describeStanding } from '../entry-text';
+
+export function LeaderboardRow({ entry, isOwn }) {
+  const isLargeText = useLargeText();
+  const { rank, displayName, level, points } = entry;
+
+  return (
+    <ListRow
+      leading={
+        <Row gap="sm">
+          <Text variant="label" color="textSecondary" style={styles.rank}>
+            {rank}
+          </Text>
+          {!isLargeText && <Avatar displayName={displayName} />}
+        </Row>
+      }
+      title={isOwn ? `${displayName} (you)` : displayName}
+      subtitle={LEVEL_APPEARANCES[level].label}
+      value={<Text variant="numberSmall">{points}</Text>}
+      spokenValue={describeStanding(entry)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ rank: { minWidth: 22 } });

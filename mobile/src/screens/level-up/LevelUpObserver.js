@@ -1,0 +1,15 @@
+import { Portal } from 'react-native-paper';
+import { LevelUpBanner } from './components/LevelUpBanner';
+import { useLevelUp } from './hooks/useLevelUp';
+
+/** Celebrates a new level above whichever screen is open. */
+export function LevelUpObserver() {
+  const newLevel = useLevelUp();
+  if (!newLevel) return null;
+
+  return (
+    <Portal>
+      <LevelUpBanner level={newLevel} />
+    </Portal>
+  );
+}

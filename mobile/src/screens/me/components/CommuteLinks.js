@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { joinCaption } from '@trofare/common/format.js';
+import { ListCard } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { useDialog } from '../../../hooks/useDialog';
+import { useRoutes } from '../../../hooks/useRoutes';
+import { useSavedCommute } from '../../../hooks/useSavedCommute';
+
+export function CommuteLinks({ user: { morningTime, afternoonTime, spikeAlerts } }) {
+  const navigation = useNavigation();
+  const { showMenu } = useDialog();
+  const { routesById } = useRoutes({ isCacheOnly: true });
+  const { savedRouteId, confirmCommuteRemoval } = useSavedCommute();
+  const routeLabel = routesById.get(savedRouteId)?.label ?? 'Your saved route';
+  const openRoutePicker = () => navigation.navigate('ChooseCommute');
+
+  function showCommuteMenu() {
+    showMenu({
+      title: routeLabel,
+      actions: [
+        {
+          icon: 'cash-multiple',
+          label: 'See the fare',
+          onPress: () => navigation.navigate('RouteDetail', { routeId: savedRouteId }),
+        },
+        { icon: 'swap-horizontal', label: 'Change commute', onPress: openRoutePicker },
+        {
+          icon: 'bookmark-remove',
+          label: 'Remove commute',
+          isDestructive: true,
+          onPress: confirmCommuteRemoval,
+        },
+      ],
+    });
+  }
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="bookmark"
+        title="My commute"
+        subtitle={savedRouteId ? routeLabel : 'Choose the route you take most'}
+        onPress={savedRouteId ? showCommuteMenu : openRoutePicker}
+      />
+      <ListRow
+        icon="bell"
+        title="Notifications"
+        subtitle={joinCaption(
+          `${morningTime} and ${afternoonTime}`,
+          `queue alerts ${spikeAlerts ? 'on' : 'off'}`,
+        )}
+        onPress={() => navigation.navigate('NotificationSettings')}
+      />
+    </ListCard>
+  );
+}

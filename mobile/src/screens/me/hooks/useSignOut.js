@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
+import { useDialog } from '../../../hooks/useDialog';
+import { useServices } from '../../../hooks/useServices';
+import { useToast } from '../../../hooks/useToast';
+import { revokeSession } from '../../../services/api/auth.api';
+import { selectUserEntries } from '../../../store/outbox.slice';
+
+export function useSignOut() {
+  const { http, session } = useServices();
+  const { showConfirmation } = useDialog();
+  const { showToast } = useToast();
+  const unsentCount = useSelector(selectUserEntries).length;
+
+  async function endLocalSession() {
+    await session.endSession();
+    showToast({ title: 'You are signed out' });
+  }
+
+  /** A shared phone must be able to sign out with no signal, although the server keeps the session. */
+  function offerLocalSignOut(error) {
+    // The HTTP client has already ended a session that the server refused.
+    if (error.code === 'unauthorized') return;
+
+    showConfirmation({
+      title: 'We could not reach TroFare',
+      message: 'You can still sign out, but your commute alerts may keep coming to this phone.',
+      confirmLabel: 'Sign out on this phone',
+      cancelLabel: 'Stay signed in',
+      isDestructive: true,
+      onConfirm: endLocalSession,
+    });
+  }
+
+  const { mutate: signOutUser, isPending: isSigningOut } = useMutation({
+    mutationFn: () => revokeSession(http),
+    onSuccess: endLocalSession,
+    onError: offerLocalSignOut,
+  });
+
+  function requestSignOut() {
+    if (unsentCount === 0) {
+      signOutUser();
+      return;
+    }
+    showConfirmation({
+      title: `${unsentCount} not sent yet`,
+      message:
+        'Reports and posts that are waiting stay on this phone. They are not sent until you sign in here again.',
+      confirmLabel: 'Sign out anyway',
+      cancelLabel: 'Stay signed in',
+      isDestructive: true,
+      onConfirm: signOutUser,
+    });
+  }
+
+  return { requestSignOut, isSigningOut };
+}

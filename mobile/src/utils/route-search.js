@@ -1,0 +1,30 @@
+import { searchStations, splitSearchWords } from '@trofare/common/station-search.js';
+
+/** Tells whether each of `queryWords` starts a word of the route's label. */
+function matchesLabel(route, queryWords) {
+  const labelWords = splitSearchWords(route.label);
+  return queryWords.every((queryWord) => labelWords.some((word) => word.startsWith(queryWord)));
+}
+
+/**
+ * Returns the routes whose origin matches `query`, best match first and then in the order of
+ * `stations`. Routes whose label holds every word follow, which covers "Madina to Circle".
+ */
+export function searchRoutes({ routes, stations }, query) {
+  const originIndexes = new Map(
+    searchStations(stations, query).map(({ id }, index) => [id, index]),
+  );
+  const getOriginIndex = (route) => originIndexes.get(route.originStationId);
+  const originMatches = routes
+    .filter((route) => originIndexes.has(route.originStationId))
+    .sort((left, right) => getOriginIndex(left) - getOriginIndex(right));
+
+  const queryWords = splitSearchWords(query).filter((word) => word !== 'to');
+  if (queryWords.length === 0) return originMatches;
+
+  const labelMatches = routes.filter((route) => matchesLabel(route, queryWords));
+  const sameDirectionMatches = labelMatches.filter(({ label }) =>
+    label.toLowerCase().startsWith(queryWords[0]),
+  );
+  return [...new Set([...originMatches, ...sameDirectionMatches, ...labelMatches])];
+}
