@@ -17,6 +17,7 @@ export function ListRow({
   tone,
   leading,
   title,
+  titleColor,
   subtitle,
   value,
   spokenValue,
@@ -35,7 +36,9 @@ export function ListRow({
     >
       {icon ? <IconCircle name={icon} tone={tone} /> : leading}
       <ValueRow isFlexible value={value}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" color={titleColor}>
+          {title}
+        </Text>
         {subtitle ? <Caption>{subtitle}</Caption> : null}
       </ValueRow>
       {trailing === undefined ? defaultTrailing : trailing}

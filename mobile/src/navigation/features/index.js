@@ -17,7 +17,7 @@ const FEATURES = [
 
 /**
  * Returns every feature's `[name, component]` pairs of one group: `tabs`, `screens`, `adminScreens`,
- * `sheets`, or `observers`, which draw nothing and stay mounted after onboarding.
+ * `sheets`, or `observers`, which take no space and stay mounted after onboarding.
  */
 export function listFeatureEntries(groupName) {
   return FEATURES.flatMap((feature) => Object.entries(feature[groupName] ?? {}));

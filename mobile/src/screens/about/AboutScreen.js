@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { version } from '../../../package.json';
 import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
 import { Column } from '../../components/Layout';
 import { Minibus } from '../../components/Minibus';
 import { Screen } from '../../components/Screen';
@@ -39,7 +40,9 @@ export function AboutScreen({ navigation }) {
   return (
     <Screen isOverlapped title="About" onBack={navigation.goBack}>
       <Card style={styles.brandCard}>
-        <Minibus width={168} />
+        <IconCircle size={136}>
+          <Minibus width={112} />
+        </IconCircle>
         <Column align="center">
           <Text variant="title">TroFare</Text>
           <Caption>{`Version ${version}`}</Caption>

@@ -12,7 +12,6 @@ const brandColors = {
   onHeaderSecondary: '#f0f6ff',
   onHeaderAccent: '#ffd54f',
   headerHighlight: '#ffffff0d',
-  headerControl: '#00204a40',
   transparent: '#00000000',
   queueBars: { none: '#28a745', short: '#ffc107', long: '#fd7e14', very_long: '#dc3545' },
 };
@@ -22,6 +21,7 @@ const accentTone = { text: brandColors.ink, tint: brandColors.gold };
 export const lightColors = {
   ...brandColors,
   header: '#0066cc',
+  headerControl: '#00204a40',
   primary: '#0066cc',
   onPrimary: '#ffffff',
   background: '#f4f6fa',
@@ -48,6 +48,7 @@ export const lightColors = {
 export const darkColors = {
   ...brandColors,
   header: '#0a3566',
+  headerControl: '#ffffff1f',
   primary: '#6db3ff',
   onPrimary: '#04203f',
   background: '#0c131c',

@@ -30,6 +30,7 @@ export function AccountLinks({ isAdmin }) {
         icon="logout"
         tone="danger"
         title={isSigningOut ? 'Signing out' : 'Sign out'}
+        titleColor="danger"
         trailing={isSigningOut && <ActivityIndicator size={18} />}
         onPress={isSigningOut ? undefined : requestSignOut}
       />

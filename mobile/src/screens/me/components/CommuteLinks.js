@@ -3,15 +3,14 @@ import { joinCaption } from '@trofare/common/format.js';
 import { ListCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useDialog } from '../../../hooks/useDialog';
-import { useRoutes } from '../../../hooks/useRoutes';
 import { useSavedCommute } from '../../../hooks/useSavedCommute';
+import { useSavedRoute } from '../../../hooks/useSavedRoute';
 
 export function CommuteLinks({ user: { morningTime, afternoonTime, spikeAlerts } }) {
   const navigation = useNavigation();
   const { showMenu } = useDialog();
-  const { routesById } = useRoutes({ isCacheOnly: true });
   const { savedRouteId, confirmCommuteRemoval } = useSavedCommute();
-  const routeLabel = routesById.get(savedRouteId)?.label ?? 'Your saved route';
+  const routeLabel = useSavedRoute()?.label ?? 'Your saved route';
   const openRoutePicker = () => navigation.navigate('ChooseCommute');
 
   function showCommuteMenu() {
