@@ -42,11 +42,18 @@ export async function updateRoute(context, id, changes) {
   return getRouteWithFare(context, id);
 }
 
+function clearSavedCommutes({ models, transaction }, savedRouteId) {
+  return models.User.update({ savedRouteId: null }, { where: { savedRouteId }, transaction });
+}
+
 export function deleteRoute(context, id) {
-  return changeNetwork(context, async ({ models, transaction }) => {
+  return changeNetwork(context, async (scope) => {
+    const { models, transaction } = scope;
     const route = await getRow(models.Route, id, { transaction });
-    await models.User.update({ savedRouteId: null }, { where: { savedRouteId: id }, transaction });
+    await clearSavedCommutes(scope, id);
     await route.destroy({ transaction });
+    // Users must be locked before the route, so one can have saved it between those two steps.
+    await clearSavedCommutes(scope, id);
   });
 }
 

@@ -18,6 +18,7 @@ import {
   signInUser,
   testServer,
 } from '../support/index.js';
+import { waitForBlockedQueries } from '../support/row-locks.js';
 
 setUpTestServer();
 
@@ -130,4 +131,19 @@ it('returns 401 to requests that overlap the deletion', async () => {
   const responses = await Promise.all([1, 2, 3].map(() => sendRequest(user, 'DELETE', '/me')));
 
   expect(responses.map(({ status }) => status).sort()).toEqual([204, 401, 401]);
+});
+
+it('returns 409 for blocking an author who is being deleted', async () => {
+  const { sequelize, models } = testServer.context;
+  const { user: author, url } = await createItem('post');
+  const viewer = await createTestUser();
+  let errorPromise;
+
+  await sequelize.transaction(async (transaction) => {
+    await models.User.destroy({ where: { id: author.id }, transaction });
+    errorPromise = sendRequest(viewer, 'POST', `${url}/block-author`).then(describeError);
+    await waitForBlockedQueries(1);
+  });
+
+  expect(await errorPromise).toBe('409 conflict');
 });

@@ -12,6 +12,7 @@ import {
   sendRequest,
   setUpTestServer,
 } from '../support/index.js';
+import { runWithRouteLocked, waitForBlockedQueries } from '../support/row-locks.js';
 
 setUpTestServer();
 
@@ -137,6 +138,22 @@ describe('routes', () => {
       'Madina → Circle',
     );
   });
+});
+
+it('clears a commute that is saved while its route is being deleted', async () => {
+  const user = await createTestUser();
+  const requests = [];
+
+  await runWithRouteLocked(async () => {
+    // A supertest request is sent when its `then` is called.
+    requests.push(sendRequest(user, 'PATCH', '/me', { savedRouteId: ROUTE_ID }).then());
+    await waitForBlockedQueries(1);
+    requests.push(sendAdminRequest('DELETE', ROUTE_URL));
+    await waitForBlockedQueries(2);
+  });
+  await Promise.all(requests);
+
+  expect((await getAccount(user)).savedRouteId).toBeNull();
 });
 
 describe('a deleted route', () => {

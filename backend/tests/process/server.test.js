@@ -16,7 +16,7 @@ import {
   waitForEvent,
 } from '../support/index.js';
 import { runScript, startServerProcess } from '../support/processes.js';
-import { runWithRouteLocked, waitForBlockedQuery } from '../support/row-locks.js';
+import { runWithRouteLocked, waitForBlockedQueries } from '../support/row-locks.js';
 import { REJECTED_EMAIL, startSmtpServer } from '../support/smtp-server.js';
 
 setUpTestServer();
@@ -123,7 +123,7 @@ describe('SIGTERM', () => {
 
     await runWithRouteLocked(async () => {
       statusPromise = postFareReport(user).then(({ status }) => status);
-      await waitForBlockedQuery();
+      await waitForBlockedQueries(1);
       server.stopProcess('SIGTERM');
       await waitForEvent(socket, 'disconnect');
     });

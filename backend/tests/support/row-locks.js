@@ -3,7 +3,7 @@ import { ROUTE_ID } from './database.js';
 import { testServer } from './server.js';
 import { waitUntil } from './wait.js';
 
-/** Calls `runAction` while ROUTE_ID is locked, which keeps a fare report on it in progress. */
+/** Calls `runAction` while ROUTE_ID is locked, which keeps a write to it in progress. */
 export function runWithRouteLocked(runAction) {
   return runWithDatabase(testServer.databaseUrl, ({ sequelize, models }) =>
     sequelize.transaction(async (transaction) => {
@@ -13,11 +13,11 @@ export function runWithRouteLocked(runAction) {
   );
 }
 
-export function waitForBlockedQuery() {
+export function waitForBlockedQueries(queryCount) {
   return waitUntil(async () => {
     const [rows] = await testServer.context.sequelize.query(
       "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
     );
-    return rows.length > 0;
+    return rows.length >= queryCount;
   });
 }
