@@ -33,7 +33,7 @@ export async function runWithDatabase(databaseUrl, runQueries) {
   }
 }
 
-export function createDatabaseIfMissing(databaseUrl) {
+export function createDatabaseIfMissing(databaseUrl, template = 'template0') {
   const databaseName = getDatabaseName(databaseUrl);
   return runWithDatabase(replaceDatabaseName(databaseUrl, 'postgres'), async ({ sequelize }) => {
     const [rows] = await sequelize.query('SELECT 1 FROM pg_database WHERE datname = $1', {
@@ -42,20 +42,30 @@ export function createDatabaseIfMissing(databaseUrl) {
     if (rows.length === 0) {
       await sequelize
         .getQueryInterface()
-        .createDatabase(databaseName, { encoding: 'UTF8', template: 'template0' });
+        .createDatabase(databaseName, { encoding: 'UTF8', template });
     }
   });
 }
 
+function generateTemporaryDatabaseUrl() {
+  return replaceDatabaseName(getDevDatabaseUrl(), `trofare_test_${randomBytes(6).toString('hex')}`);
+}
+
 /** Creates a migrated database with the starter network on the dev server, and returns its address. */
 export async function createTemporaryDatabase() {
-  const databaseName = `trofare_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), databaseName);
+  const databaseUrl = generateTemporaryDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   await runWithDatabase(databaseUrl, async (database) => {
     await migrateDatabase(database.sequelize);
     await seedStarterNetwork(database);
   });
+  return databaseUrl;
+}
+
+/** Copies a temporary database that has no open connection, and returns the copy's address. */
+export async function copyTemporaryDatabase(sourceDatabaseUrl) {
+  const databaseUrl = generateTemporaryDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl, getDatabaseName(sourceDatabaseUrl));
   return databaseUrl;
 }
 

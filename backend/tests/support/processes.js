@@ -6,12 +6,18 @@ import { registerCleanup, testServer } from './server.js';
 import { startSmtpServer } from './smtp-server.js';
 import { waitUntil } from './wait.js';
 
+// The PostgreSQL driver reads these for what DATABASE_URL omits, such as a password.
+const DRIVER_ENVIRONMENT = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => /^(PG.*|HOME|USER)$/.test(name)),
+);
+
 function spawnScript(scriptPath, { environment, commandArguments = [] }) {
   const absolutePath = fileURLToPath(new URL(`../../${scriptPath}`, import.meta.url));
   const child = spawn(process.execPath, [absolutePath, ...commandArguments], {
     // This directory has no .env file.
     cwd: testServer.mediaDirectory,
     env: {
+      ...DRIVER_ENVIRONMENT,
       DATABASE_URL: testServer.databaseUrl,
       AUTH_SECRET: DEV_AUTH_SECRET,
       MAIL_FROM: 'TroFare <no-reply@trofare.test>',

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import winston from 'winston';
-import { createTemporaryDatabase, dropTemporaryDatabase } from '../../../dev/database.js';
+import { copyTemporaryDatabase, dropTemporaryDatabase } from '../../../dev/database.js';
 import { createFakeClock } from '../../../dev/fakes/clock.js';
 import { createFakeMailGateway } from '../../../dev/fakes/mail-gateway.js';
 import { startDevServer } from '../../../dev/server.js';
@@ -53,7 +53,7 @@ export async function startExtraInstance(options = {}) {
  */
 export function setUpTestServer(options = {}) {
   beforeAll(async () => {
-    testServer.databaseUrl = await createTemporaryDatabase();
+    testServer.databaseUrl = await copyTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
     testServer.mediaDirectory = await mkdtemp(path.join(tmpdir(), 'trofare-media-'));
     Object.assign(testServer, await startInstance(options));
   });
