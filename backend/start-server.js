@@ -3,7 +3,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { ACQUIRE_TIMEOUT_MS, connectDatabase, SERVER_TIMEOUT_OPTIONS } from './config/database.js';
+import { startJobQueue } from './config/job-queue.js';
 import { assertDatabaseMigrated } from './config/migrator.js';
+import { startPushWorker } from './jobs/push-worker.js';
 import { startScheduledJobs } from './jobs/scheduler.js';
 import { verifyAuthSecret } from './services/auth-secret.service.js';
 import { createRateLimiters } from './services/rate-limit.service.js';
@@ -16,11 +18,13 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 /**
  * Starts one instance with the dependencies that its entry point supplies. Resolves to
  * `{ port, context, stopServer }`, where `context` is the first parameter of every service.
+ * Without `gateways.push`, `context.jobQueue` is null and no alert is sent.
  */
 export async function startServer({ settings, clock, logger, gateways }) {
   const { sequelize, models } = connectDatabase(settings.DATABASE_URL, SERVER_TIMEOUT_OPTIONS);
   await assertDatabaseMigrated(sequelize);
   await verifyAuthSecret({ settings, models });
+  const jobQueue = gateways.push ? await startJobQueue({ settings, logger }) : null;
 
   const httpServer = createServer((req, res) => app(req, res));
   const { io, closeSocketServer } = createSocketServer({
@@ -36,6 +40,7 @@ export async function startServer({ settings, clock, logger, gateways }) {
     sequelize,
     models,
     io,
+    jobQueue,
     cache: createCache({ io, clock }),
     locks: new AsyncLock({ maxPending: Infinity, timeout: ACQUIRE_TIMEOUT_MS }),
     rateLimiters: createRateLimiters({ settings, sequelize }),
@@ -43,6 +48,7 @@ export async function startServer({ settings, clock, logger, gateways }) {
   const app = createApp(context);
   acceptSubscriptions(context);
   const stopScheduledJobs = startScheduledJobs(context);
+  const stopPushWorker = jobQueue && startPushWorker(context);
 
   httpServer.listen(settings.PORT, settings.HOST);
   await once(httpServer, 'listening');
@@ -51,8 +57,9 @@ export async function startServer({ settings, clock, logger, gateways }) {
   async function stopServer() {
     const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await stopScheduledJobs();
-    await closeSocketServer();
+    await Promise.all([closeSocketServer(), stopPushWorker?.()]);
     clearTimeout(shutdownTimer);
+    await jobQueue?.stop();
     await sequelize.close();
   }
 

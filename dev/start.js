@@ -12,7 +12,6 @@ import { fileURLToPath } from 'node:url';
 import { createDatabaseIfMissing, getDevDatabaseUrl, runWithDatabase } from './database.js';
 import { loadDemoData } from './demo/index.js';
 import { TEST_LOGINS } from './demo/test-logins.js';
-import { createFakeMailGateway } from './fakes/mail-gateway.js';
 import { DEV_AUTH_SECRET, startDevServer } from './server.js';
 
 const DEFAULT_PORT = 3000;
@@ -39,7 +38,7 @@ async function startApi(databaseUrl) {
         HOST: process.env.HOST || '0.0.0.0',
         PORT: process.env.PORT || DEFAULT_PORT,
       },
-      gateways: { mail: createFakeMailGateway({ log: console.log }) },
+      log: console.log,
     });
   } catch (error) {
     if (error.code !== 'EADDRINUSE') throw error;

@@ -124,6 +124,42 @@ paths:
         '204': { $ref: '#/components/responses/Empty' }
         default: { $ref: '#/components/responses/CommonError' }
 
+  /me/push-token:
+    put:
+      operationId: putMyPushToken
+      summary: Send this session's alerts to a device
+      description: A token belongs to the last session that registered it, until that session ends.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [token, platform]
+              properties:
+                token:
+                  { type: string, minLength: 1, maxLength: 1024, description: 'From APNs or FCM' }
+                platform: { type: string, enum: [ios, android] }
+      responses:
+        '200':
+          description: When `isPushEnabled` is false, the server has no relay and the app schedules its own alerts.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: false
+                required: [isPushEnabled]
+                properties:
+                  isPushEnabled: { type: boolean }
+        default: { $ref: '#/components/responses/CommonError' }
+    delete:
+      operationId: deleteMyPushToken
+      summary: Stop pushes to this session
+      responses:
+        '204': { $ref: '#/components/responses/Empty' }
+        default: { $ref: '#/components/responses/CommonError' }
+
   /me/item-counts:
     get:
       operationId: getMyItemCounts

@@ -19,6 +19,7 @@ const SETTING_SCHEMAS = {
   HOST: text.default('127.0.0.1'),
   PORT: integer.port().default(3000),
   PUSH_RELAY_URL: text.uri({ scheme: ['http', 'https'] }),
+  PUSH_RELAY_TOKEN: text,
   // A count of proxies, or a comma-separated list of their addresses and subnets.
   TRUST_PROXY: Joi.alternatives(integer.min(0), text.invalid('true', 'false')).empty('').default(0),
   RATE_LIMIT_CODES_PER_EMAIL: integer.min(1).default(5),

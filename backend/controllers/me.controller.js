@@ -9,6 +9,7 @@ import {
 } from '../services/activity.service.js';
 import { deleteBlock, listBlocks } from '../services/block.service.js';
 import { listUserIncidentIds } from '../services/incident.service.js';
+import { clearPushTokens, registerPushToken } from '../services/push-token.service.js';
 import { getUser, updateUser } from '../services/user.service.js';
 
 export async function getMe({ context, session }, res) {
@@ -23,6 +24,15 @@ export async function updateMe({ context, session, input }, res) {
 
 export async function deleteMe({ context, session }, res) {
   await deleteAccount(context, session.userId);
+  res.sendStatus(204);
+}
+
+export async function putMyPushToken({ context, session, input }, res) {
+  res.json(await registerPushToken(context, session.tokenHash, input));
+}
+
+export async function deleteMyPushToken({ context, session }, res) {
+  await clearPushTokens(context, { tokenHash: session.tokenHash });
   res.sendStatus(204);
 }
 

@@ -1,10 +1,13 @@
 import cron from 'node-cron';
 import { deleteExpiredSignInCodes } from '../services/auth.service.js';
+import { deleteOldAlertClaims, enqueueCommuteAlerts } from '../services/commute-alert.service.js';
 import { deleteUnusedPhotos } from '../services/photo.service.js';
 import { logError } from '../utils/logger.js';
 
 // Every instance runs every job, so each must be safe to run concurrently.
 const SCHEDULED_JOBS = [
+  { schedule: '* * * * *', runJob: enqueueCommuteAlerts },
+  { schedule: '7 * * * *', runJob: deleteOldAlertClaims },
   { schedule: '17 * * * *', runJob: deleteExpiredSignInCodes },
   { schedule: '47 * * * *', runJob: deleteUnusedPhotos },
 ];

@@ -5,6 +5,7 @@ export async function up({ context: runSql }) {
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
       push_token text UNIQUE,
       push_platform text CHECK (push_platform IN ('ios', 'android')),
+      push_registered_at timestamptz,
       created_at timestamptz NOT NULL
     );
     CREATE INDEX ON sessions (user_id);

@@ -6,6 +6,7 @@ export function defineSession(sequelize) {
     userId: DataTypes.UUID,
     pushToken: DataTypes.TEXT,
     pushPlatform: DataTypes.TEXT,
+    pushRegisteredAt: DataTypes.DATE,
     createdAt: DataTypes.DATE,
   });
 }

@@ -2,17 +2,19 @@ import { Router } from 'express';
 import {
   deleteMe,
   deleteMyBlock,
+  deleteMyPushToken,
   getMe,
   getMyBlocks,
   getMyIncidentIds,
   getMyItemCounts,
   getMyPosts,
   getMyReports,
+  putMyPushToken,
   updateMe,
 } from '../controllers/me.controller.js';
 import { guardWrite, requireSession } from '../middlewares/auth.middleware.js';
 import { validateBody, validateQuery, validateUuid } from '../middlewares/validate.middleware.js';
-import { reportPageSchema, updateMeSchema } from '../validators/me.validator.js';
+import { pushTokenSchema, reportPageSchema, updateMeSchema } from '../validators/me.validator.js';
 import { postPageSchema } from '../validators/post.validator.js';
 
 export const router = Router();
@@ -26,4 +28,6 @@ router.get('/blocks', requireSession, getMyBlocks);
 
 router.patch('/', guardWrite, validateBody(updateMeSchema), updateMe);
 router.delete('/', guardWrite, deleteMe);
+router.put('/push-token', guardWrite, validateBody(pushTokenSchema), putMyPushToken);
+router.delete('/push-token', guardWrite, deleteMyPushToken);
 router.delete('/blocks/:id', guardWrite, validateUuid, deleteMyBlock);

@@ -2,6 +2,7 @@ import { detectQueueSpike, SPIKE_ALERT_INTERVAL_MS } from '@trofare/common/queue
 import { publishNewQueueReport } from './event.service.js';
 import { listRecentQueueReports } from './queue.service.js';
 import { submitReport } from './report.service.js';
+import { enqueueSpikeAlert } from './spike-alert.service.js';
 import { lockRow } from './transaction.service.js';
 
 function canAlertSpike({ spikeAlertedAt }, now) {
@@ -18,7 +19,10 @@ async function insertQueueReport(scope, sharedValues, { stationId, level, waitMi
   );
 
   const isSpike = canAlertSpike(station, now) && detectQueueSpike(report, otherReports, now);
-  if (isSpike) await station.update({ spikeAlertedAt: now }, { transaction });
+  if (isSpike) {
+    await station.update({ spikeAlertedAt: now }, { transaction });
+    await enqueueSpikeAlert(scope, station, report);
+  }
   return { report, isSpike };
 }
 

@@ -3,6 +3,9 @@ import { POINTS_BY_KIND } from '@trofare/common/points.js';
 import Joi from 'joi';
 import { boolean, clockTime, createTextField, cursor, textId } from './fields.js';
 
+// PostgreSQL cannot index a value over about 2,700 bytes.
+const MAX_PUSH_TOKEN_LENGTH = 1024;
+
 export const updateMeSchema = Joi.object({
   // Invisible format characters are removed, so that they cannot imitate another user's name.
   displayName: createTextField({
@@ -18,6 +21,14 @@ export const updateMeSchema = Joi.object({
   afternoonTime: clockTime,
   spikeAlerts: boolean,
 }).min(1);
+
+export const pushTokenSchema = Joi.object({
+  token: Joi.string()
+    .max(MAX_PUSH_TOKEN_LENGTH)
+    .pattern(/^[!-~]+$/, 'printable ASCII')
+    .required(),
+  platform: Joi.valid('ios', 'android').required(),
+});
 
 export const reportPageSchema = Joi.object({
   kind: Joi.valid(...Object.keys(POINTS_BY_KIND)).required(),
