@@ -1,4 +1,5 @@
 import './browser.css';
+import { createPhotoService } from '@trofare/mobile/src/services/device/photos';
 import { Dimensions } from 'react-native';
 import { createFakeAlertServices } from './fakes/alerts';
 
@@ -12,11 +13,20 @@ export function trackBrowserFontScale() {
   });
 }
 
+async function loadBlob(uri) {
+  return (await fetch(uri)).blob();
+}
+
 export function addBrowserFakes(device) {
   const notificationPermission = new URL(window.location.href).searchParams.get('notifications');
   return {
     ...device,
     ...createFakeAlertServices({ permission: notificationPermission ?? undefined }),
+    // A browser has no file system. A photo is a blob URL, and its form part is the Blob.
+    photos: createPhotoService({
+      getFileSize: async (uri) => (await loadBlob(uri)).size,
+      createFormPart: loadBlob,
+    }),
     secureStorage: device.storage,
   };
 }

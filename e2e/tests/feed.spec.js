@@ -1,0 +1,63 @@
+import { expect } from '@playwright/test';
+import { MAX_PHOTO_BYTES } from '@trofare/common/limits.js';
+import sharp from 'sharp';
+import { getButton, getText, openTab, pressButton, setOffline } from '../support/actions.js';
+import { test } from '../support/fixtures.js';
+import { attachPhoto, writePost } from '../support/post-actions.js';
+
+const POST_TEXT = 'Cars are loading fast at Madina';
+const PENDING_TEXT = 'Pending · sends when you are back online';
+
+/** A portrait as a camera stores it: landscape pixels with an EXIF rotation. */
+function createCameraJpeg() {
+  const noise = { type: 'gaussian', mean: 128, sigma: 30 };
+  return sharp({ create: { width: 2400, height: 1800, channels: 3, background: 'gray', noise } })
+    .withMetadata({ orientation: 6 })
+    .jpeg({ quality: 98 })
+    .toBuffer();
+}
+
+test('a rotated photo over 2 MB is posted upright at 1600 px', async ({ openApp, server }) => {
+  const jpegBytes = await createCameraJpeg();
+  expect(jpegBytes.length).toBeGreaterThan(MAX_PHOTO_BYTES);
+  const page = await openApp({ session: await server.signInUser() });
+  await writePost(page, POST_TEXT);
+  await attachPhoto(page, jpegBytes);
+
+  await pressButton(page, 'Post');
+  await pressButton(page, /^Open the photo/);
+
+  const photo = page.getByRole('img', { name: /^Photo by/ });
+  await expect(photo).toHaveJSProperty('naturalWidth', 1200);
+  await expect(photo).toHaveJSProperty('naturalHeight', 1600);
+});
+
+test('a text post written offline is pending until reconnect', async ({ openApp, server }) => {
+  const page = await openApp({ session: await server.signInUser() });
+  await openTab(page, 'Feed');
+  await getText(page, 'No posts yet').waitFor();
+  await setOffline(page, true);
+  await writePost(page, POST_TEXT);
+  await pressButton(page, 'Post');
+  await expect(getText(page, PENDING_TEXT)).toBeVisible();
+
+  await setOffline(page, false);
+
+  await expect(getButton(page, 'Like, 0 likes')).toBeVisible();
+  await expect(getText(page, POST_TEXT)).toHaveCount(1);
+  await expect(getText(page, PENDING_TEXT)).toBeHidden();
+  expect(await server.context.models.Post.count()).toBe(1);
+});
+
+test('a third flag removes a post from the feed', async ({ openApp, server }) => {
+  const { post } = await server.postJson('/posts', { text: POST_TEXT });
+  await server.postJson(`/posts/${post.id}/flag`);
+  await server.postJson(`/posts/${post.id}/flag`);
+  const page = await openApp({ session: await server.signInUser() });
+  await openTab(page, 'Feed');
+  await pressButton(page, /^Options for the post/);
+
+  await pressButton(page, 'Report abuse');
+
+  await expect(getText(page, 'No posts yet')).toBeVisible();
+});

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useSelector } from 'react-redux';
+import { useNow } from '../hooks/useNow';
+import { useOutboxEntries } from '../hooks/useOutboxEntries';
+import { usePagedList } from '../hooks/usePagedList';
+import { usePostLikes } from '../hooks/usePostLikes';
+import { usePostMenu } from '../hooks/usePostMenu';
+import { usePostTags } from '../hooks/usePostTags';
+import { useServices } from '../hooks/useServices';
+import { useSignInGuard } from '../hooks/useSignInGuard';
+import { fetchPostPage } from '../services/api/post.api';
+import { getPostListsKey } from '../services/post-cache';
+import { selectUserId } from '../store/session.slice';
+import { sizes } from '../styles/theme';
+import { describeLastUpdate } from '../utils/descriptions';
+import { ADD_BUTTON_CLEARANCE, AddButton } from './AddButton';
+import { ConnectionNotice } from './ConnectionNotice';
+import { Column, Row } from './Layout';
+import { ListScreen } from './ListScreen';
+import { OutboxEntryCard } from './OutboxEntryCard';
+import { PagedListFooter } from './PagedListFooter';
+import { PostCard } from './PostCard';
+import { QueryPlaceholder } from './QueryPlaceholder';
+import { Skeleton, SkeletonBlock } from './Skeleton';
+import { Caption } from './Text';
+
+function PostSkeleton() {
+  return (
+    <Skeleton>
+      <Row>
+        <SkeletonBlock width={sizes.iconCircle} height={sizes.iconCircle} />
+        <Column isFlexible gap="sm">
+          <SkeletonBlock width="40%" />
+          <SkeletonBlock width="55%" height={10} />
+        </Column>
+      </Row>
+      <SkeletonBlock />
+      <SkeletonBlock width="70%" />
+    </Skeleton>
+  );
+}
+
+/**
+ * A screen of the post list `listName`, under the user's unsent posts. It takes ScreenFrame's props.
+ * A screen without the tab bar passes the safe area's `bottomInset`.
+ */
+export function PostListScreen({ listName, emptyState, bottomInset = 0, ...frameProps }) {
+  const navigation = useNavigation();
+  const { http } = useServices();
+  const now = useNow();
+  const runSignedIn = useSignInGuard();
+  const findTag = usePostTags();
+  const openPostMenu = usePostMenu();
+  const { applyPendingLike, toggleLike } = usePostLikes();
+  const {
+    query: postsQuery,
+    items: posts,
+    listProps,
+    footerProps,
+  } = usePagedList({
+    queryKey: [...getPostListsKey(useSelector(selectUserId)), listName],
+    fetchPage: (cursor) => fetchPostPage(http, listName, cursor),
+  });
+  const entries = useOutboxEntries('post', posts);
+  const listRef = useRef(null);
+
+  function openCompose() {
+    // The new post will appear at the top.
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    navigation.navigate('Compose');
+  }
+
+  return (
+    <>
+      <ListScreen
+        {...frameProps}
+        isRefreshable
+        titleAccessory={
+          <Caption color="onHeaderSecondary">{describeLastUpdate(postsQuery, now)}</Caption>
+        }
+        items={posts}
+        renderItem={(post) => (
+          <PostCard
+            post={applyPendingLike(post)}
+            tag={findTag(post)}
+            now={now}
+            onToggleLike={toggleLike}
+            onOpenMenu={openPostMenu}
+          />
+        )}
+        listFooter={posts.length > 0 && <PagedListFooter pluralNoun="posts" {...footerProps} />}
+        listProps={{
+          ...listProps,
+          ref: listRef,
+          testID: 'post-list',
+          getItemType: ({ photoKey }) => (photoKey ? 'photo' : 'text'),
+          contentContainerStyle: { paddingBottom: ADD_BUTTON_CLEARANCE + bottomInset },
+        }}
+      >
+        <ConnectionNotice query={postsQuery} />
+        {entries.map((entry) => (
+          <OutboxEntryCard key={entry.id} entry={entry} />
+        ))}
+        {!postsQuery.data && <QueryPlaceholder query={postsQuery} skeleton={<PostSkeleton />} />}
+        {postsQuery.data && posts.length + entries.length === 0 && emptyState}
+      </ListScreen>
+      <AddButton
+        label="Write a post"
+        bottomInset={bottomInset}
+        onPress={() => runSignedIn('write a post', openCompose)}
+      />
+    </>
+  );
+}
