@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { Modal } from 'react-native';
 import { usePosition } from '../hooks/usePosition';
 import { useRoutes } from '../hooks/useRoutes';
 import { useStations } from '../hooks/useStations';
@@ -8,7 +7,7 @@ import { sortStations } from '../utils/station-order';
 import { ListCard } from './Card';
 import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
-import { ListScreen } from './ListScreen';
+import { PickerModal } from './PickerModal';
 import { SearchField } from './SearchField';
 
 /** A full-screen route search. Render it only while it is open. It closes after `onSelect(route)`. */
@@ -29,38 +28,31 @@ export function RoutePicker({ title, onSelect, onClose }) {
   }
 
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <ListScreen
-        title={title}
-        onBack={onClose}
-        headerContent={
-          <SearchField autoFocus label="Station or route" value={query} onChangeText={setQuery} />
-        }
-        items={matches}
-        renderItem={(route) => (
-          <ListCard>
-            <ListRow
-              icon="transit-connection-variant"
-              title={route.label}
-              trailing={null}
-              onPress={() => selectRoute(route)}
-            />
-          </ListCard>
-        )}
-      >
-        {matches.length === 0 && (
-          <EmptyState
-            icon="map-search-outline"
-            title="No route found"
-            message="Try only the name of the station where you board."
+    <PickerModal
+      title={title}
+      onClose={onClose}
+      headerContent={
+        <SearchField autoFocus label="Station or route" value={query} onChangeText={setQuery} />
+      }
+      items={matches}
+      renderItem={(route) => (
+        <ListCard>
+          <ListRow
+            icon="transit-connection-variant"
+            title={route.label}
+            trailing={null}
+            onPress={() => selectRoute(route)}
           />
-        )}
-      </ListScreen>
-    </Modal>
+        </ListCard>
+      )}
+    >
+      {matches.length === 0 && (
+        <EmptyState
+          icon="map-search-outline"
+          title="No route found"
+          message="Try only the name of the station where you board."
+        />
+      )}
+    </PickerModal>
   );
 }

@@ -2,14 +2,13 @@ import { formatDistance, joinCaption } from '@trofare/common/format.js';
 import { calculateDistanceMeters } from '@trofare/common/geo.js';
 import { searchStations } from '@trofare/common/station-search.js';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { Modal } from 'react-native';
 import { usePosition } from '../hooks/usePosition';
 import { STATION_APPEARANCES } from '../utils/labels';
 import { sortStations } from '../utils/station-order';
 import { ListCard } from './Card';
 import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
-import { ListScreen } from './ListScreen';
+import { PickerModal } from './PickerModal';
 import { SearchField } from './SearchField';
 import { SectionHeader } from './SectionHeader';
 
@@ -50,33 +49,26 @@ export function StationPicker({ title, stations, onSelect, onClose, renderEmptyA
   }
 
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
+    <PickerModal
+      title={title}
+      onClose={onClose}
+      headerContent={
+        <SearchField autoFocus label="Station name" value={query} onChangeText={setQuery} />
+      }
+      items={matches}
+      renderItem={renderStation}
     >
-      <ListScreen
-        title={title}
-        onBack={onClose}
-        headerContent={
-          <SearchField autoFocus label="Station name" value={query} onChangeText={setQuery} />
-        }
-        items={matches}
-        renderItem={renderStation}
-      >
-        {matches.length > 0 ? (
-          <SectionHeader title={deferredQuery ? 'Matching stations' : defaultHeading} />
-        ) : (
-          <EmptyState
-            icon="map-search-outline"
-            title="No station found"
-            message="Check the spelling, or try a bigger station nearby."
-          >
-            {renderEmptyAction?.(deferredQuery)}
-          </EmptyState>
-        )}
-      </ListScreen>
-    </Modal>
+      {matches.length > 0 ? (
+        <SectionHeader title={deferredQuery ? 'Matching stations' : defaultHeading} />
+      ) : (
+        <EmptyState
+          icon="map-search-outline"
+          title="No station found"
+          message="Check the spelling, or try a bigger station nearby."
+        >
+          {renderEmptyAction?.(deferredQuery)}
+        </EmptyState>
+      )}
+    </PickerModal>
   );
 }
