@@ -7,8 +7,8 @@ function matchesLabel(route, queryWords) {
 }
 
 /**
- * Returns the routes whose origin matches `query`, best match first and then in the order of
- * `stations`. Routes whose label holds every word follow, which covers "Madina to Circle".
+ * Returns the routes whose origin matches `query`, in the order of `stations` where matches are
+ * equal, and those whose label holds every word. The latter come first for "Madina to Circle".
  */
 export function searchRoutes({ routes, stations }, query) {
   const originIndexes = new Map(
@@ -26,5 +26,9 @@ export function searchRoutes({ routes, stations }, query) {
   const sameDirectionMatches = labelMatches.filter(({ label }) =>
     label.toLowerCase().startsWith(queryWords[0]),
   );
-  return [...new Set([...originMatches, ...sameDirectionMatches, ...labelMatches])];
+  const rankedMatches =
+    queryWords.length > 1
+      ? [...sameDirectionMatches, ...labelMatches, ...originMatches]
+      : [...originMatches, ...labelMatches];
+  return [...new Set(rankedMatches)];
 }
