@@ -1,20 +1,13 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createTemporaryDatabase, dropTemporaryDatabase } from '@trofare/dev/database.js';
-import express from 'express';
-import { once } from 'node:events';
-import { WEB_APP_DIRECTORY } from './export-web-app.js';
 import { startTestServer } from './test-server.js';
-
-function createStoredRecord(name, value) {
-  return { name, value: JSON.stringify({ version: 1, value }) };
-}
+import { createPhoneOptions, serveWebApp } from './web-app.js';
 
 export const test = baseTest.extend({
   webAppUrl: [
     async ({}, use) => {
-      const webServer = express().use(express.static(WEB_APP_DIRECTORY)).listen(0, '127.0.0.1');
-      await once(webServer, 'listening');
-      await use(`http://127.0.0.1:${webServer.address().port}`);
+      const { webServer, webAppUrl } = await serveWebApp();
+      await use(webAppUrl);
       webServer.close();
     },
     { scope: 'worker' },
@@ -48,14 +41,8 @@ export const test = baseTest.extend({
         preparePage,
         ...contextOptions
       } = {}) => {
-        const localStorage = [createStoredRecord('trofare.preferences', { isOnboarded })];
-        if (session) localStorage.push(createStoredRecord('trofare.session', session));
-
         const browserContext = await browser.newContext({
-          reducedMotion: 'reduce',
-          storageState: { cookies: [], origins: [{ origin: webAppUrl, localStorage }] },
-          permissions: position ? ['geolocation'] : undefined,
-          geolocation: position && { latitude: position.lat, longitude: position.lng },
+          ...createPhoneOptions(webAppUrl, { isOnboarded, session, position }),
           ...contextOptions,
         });
         const page = await browserContext.newPage();
