@@ -17,16 +17,22 @@ async function loadBlob(uri) {
   return (await fetch(uri)).blob();
 }
 
+/** A browser has no file system: a photo is a blob URL. Nor does its picker refuse the camera. */
+function createBrowserPhotoService() {
+  const photos = createPhotoService({
+    getFileSize: async (uri) => (await loadBlob(uri)).size,
+    createFormPart: loadBlob,
+  });
+  if (new URL(window.location.href).searchParams.get('camera') !== 'blocked') return photos;
+  return { ...photos, takePhoto: async () => ({ photo: null, isPermissionDenied: true }) };
+}
+
 export function addBrowserFakes(device) {
   const notificationPermission = new URL(window.location.href).searchParams.get('notifications');
   return {
     ...device,
     ...createFakeAlertServices({ permission: notificationPermission ?? undefined }),
-    // A browser has no file system. A photo is a blob URL, and its form part is the Blob.
-    photos: createPhotoService({
-      getFileSize: async (uri) => (await loadBlob(uri)).size,
-      createFormPart: loadBlob,
-    }),
+    photos: createBrowserPhotoService(),
     secureStorage: device.storage,
   };
 }

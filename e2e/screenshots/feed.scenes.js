@@ -75,6 +75,8 @@ test('feed offline', async ({ openApp, commuterSession }) => {
   });
   await openTab(page, 'Feed');
   await getButton(page, 'Load the photo again').first().waitFor();
+  await captureScreen(page, 'feed-photo-error');
+
   await setOffline(page, true);
   await writePost(page, 'No cars at Lapaz. Walk to the next stop.');
   await pressButton(page, 'Post');
@@ -104,7 +106,7 @@ test('compose', async ({ openApp, commuterSession }) => {
   await captureScreen(page, 'compose-too-long');
 
   await fillField(page, 'Your post', 'First car out and the road is clear.');
-  await attachPhoto(page, await renderPicture('minibus'));
+  await attachPhoto(page, await renderPicture('sunrise'));
   await captureScreen(page, 'compose-photo');
 
   await pressButton(page, 'Post');
@@ -114,6 +116,15 @@ test('compose', async ({ openApp, commuterSession }) => {
   await setOffline(page, true);
   await pressButton(page, 'Post');
   await captureScreen(page, 'compose-offline');
+});
+
+test('compose camera refused', async ({ openApp, commuterSession }) => {
+  const page = await openApp({ session: commuterSession });
+  await page.goto(`${page.url()}&camera=blocked`);
+  await writePost(page, 'Look at this queue');
+  await pressButton(page, 'Camera');
+  await getButton(page, 'Settings').waitFor();
+  await captureScreen(page, 'compose-camera-refused');
 });
 
 test('my posts', async ({ openApp, commuterSession }) => {

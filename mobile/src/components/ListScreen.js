@@ -42,8 +42,10 @@ export function ListScreen({
           ListHeaderComponent={
             <>
               {header}
-              <Column gap="md" style={styles.item}>
+              <Column gap="md" style={styles.children}>
                 {children}
+                {/* Adds a gap under the children only when one of them renders. */}
+                <View />
               </Column>
             </>
           }
@@ -56,5 +58,6 @@ export function ListScreen({
 }
 
 const styles = StyleSheet.create({
+  children: { paddingHorizontal: spacing.lg },
   item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -11,34 +11,34 @@ import { useServices } from '../hooks/useServices';
 import { useSignInGuard } from '../hooks/useSignInGuard';
 import { fetchPostPage } from '../services/api/post.api';
 import { getPostListsKey } from '../services/post-cache';
+import { selectIsOnline } from '../store/connection.slice';
 import { selectUserId } from '../store/session.slice';
-import { sizes } from '../styles/theme';
 import { describeLastUpdate } from '../utils/descriptions';
 import { ADD_BUTTON_CLEARANCE, AddButton } from './AddButton';
 import { ConnectionNotice } from './ConnectionNotice';
-import { Column, Row } from './Layout';
 import { ListScreen } from './ListScreen';
 import { OutboxEntryCard } from './OutboxEntryCard';
 import { PagedListFooter } from './PagedListFooter';
 import { PostCard } from './PostCard';
 import { QueryPlaceholder } from './QueryPlaceholder';
-import { Skeleton, SkeletonBlock } from './Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonHeader } from './Skeleton';
 import { Caption } from './Text';
 
 function PostSkeleton() {
   return (
     <Skeleton>
-      <Row>
-        <SkeletonBlock width={sizes.iconCircle} height={sizes.iconCircle} />
-        <Column isFlexible gap="sm">
-          <SkeletonBlock width="40%" />
-          <SkeletonBlock width="55%" height={10} />
-        </Column>
-      </Row>
+      <SkeletonHeader />
       <SkeletonBlock />
       <SkeletonBlock width="70%" />
     </Skeleton>
   );
+}
+
+function LastUpdateCaption({ query, now }) {
+  const isOnline = useSelector(selectIsOnline);
+  // ConnectionNotice gives the time in these two cases.
+  if (!isOnline || query.isError) return null;
+  return <Caption color="onHeaderSecondary">{describeLastUpdate(query, now)}</Caption>;
 }
 
 /**
@@ -76,9 +76,7 @@ export function PostListScreen({ listName, emptyState, bottomInset = 0, ...frame
       <ListScreen
         {...frameProps}
         isRefreshable
-        titleAccessory={
-          <Caption color="onHeaderSecondary">{describeLastUpdate(postsQuery, now)}</Caption>
-        }
+        titleAccessory={<LastUpdateCaption query={postsQuery} now={now} />}
         items={posts}
         renderItem={(post) => (
           <PostCard

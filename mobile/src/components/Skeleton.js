@@ -1,10 +1,23 @@
 import { View } from 'react-native';
-import { createStylesHook, radius } from '../styles/theme';
+import { createStylesHook, radius, sizes } from '../styles/theme';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 
 export function SkeletonBlock({ width = '100%', height = 14 }) {
   return <View style={[useStyles().block, { width, height }]} />;
+}
+
+/** The top of a card: an avatar or icon, a title and a caption. */
+export function SkeletonHeader() {
+  return (
+    <Row>
+      <SkeletonBlock width={sizes.iconCircle} height={sizes.iconCircle} />
+      <Column isFlexible gap="sm">
+        <SkeletonBlock width="40%" />
+        <SkeletonBlock width="60%" height={10} />
+      </Column>
+    </Row>
+  );
 }
 
 function SkeletonRow() {

@@ -20,6 +20,7 @@ export function TextField({
   icon,
   validate,
   characterLimit,
+  multiline,
   style,
   ...inputProps
 }) {
@@ -41,7 +42,15 @@ export function TextField({
 
   return (
     <Field label={isLabelInline ? null : label} errorMessage={error?.message}>
-      <Row gap="sm" style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
+      <Row
+        gap="sm"
+        style={[
+          styles.frame,
+          multiline && styles.multilineFrame,
+          isFocused && styles.focused,
+          error && styles.invalid,
+        ]}
+      >
         {icon ? <Icon name={icon} size={20} /> : null}
         <TextInput
           ref={ref}
@@ -53,13 +62,14 @@ export function TextField({
           placeholder={isLabelInline ? label : undefined}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
-          style={[styles.input, style]}
+          multiline={multiline}
+          style={[styles.input, multiline && styles.multilineInput, style]}
           {...inputProps}
         />
         {characterLimit ? (
           <Caption
             color={characterCount > characterLimit ? 'danger' : 'textSecondary'}
-            style={styles.counter}
+            style={multiline ? styles.multilineCounter : styles.counter}
           >
             {`${characterCount}/${characterLimit}`}
           </Caption>
@@ -88,4 +98,7 @@ const useStyles = createStylesHook((colors) => ({
     color: colors.text,
   },
   counter: { alignSelf: 'flex-end', paddingVertical: 17 },
+  multilineFrame: { flexWrap: 'wrap' },
+  multilineInput: { minHeight: 104, textAlignVertical: 'top' },
+  multilineCounter: { width: '100%', paddingBottom: spacing.sm, textAlign: 'right' },
 }));

@@ -16,11 +16,13 @@ import { useServices } from './useServices';
 export function usePagedList({ queryKey, fetchPage }) {
   const { queryClient } = useServices();
   const firstVisibleIdRef = useRef(null);
+  const refreshedCursorRef = useRef(null);
   const [isAtTop, setIsAtTop] = useState(true);
   const getCachedList = () => queryClient.getQueryData(queryKey) ?? EMPTY_PAGED_LIST;
 
   async function refreshVisiblePage() {
     const cursor = findPageCursor(getCachedList(), firstVisibleIdRef.current);
+    refreshedCursorRef.current = cursor;
     const page = await fetchPage(cursor);
     return setLastPage(getCachedList(), cursor, page);
   }
@@ -50,6 +52,8 @@ export function usePagedList({ queryKey, fetchPage }) {
 
     firstVisibleIdRef.current = firstRow.item.id;
     setIsAtTop(firstRow.index === 0);
+    // The first page missed any refresh that ran while a later page was on screen.
+    if (firstRow.index === 0 && refreshedCursorRef.current !== null) query.refetch();
   }
 
   return {

@@ -2,6 +2,7 @@ import { MAX_POST_LENGTH } from '@trofare/common/limits.js';
 import { useEffect } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Column } from '../../components/Layout';
 import { PostPhoto } from '../../components/PostPhoto';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
@@ -9,7 +10,6 @@ import { useScreenForm } from '../../hooks/useScreenForm';
 import { PhotoField } from './components/PhotoField';
 import { TagField } from './components/TagField';
 import { UploadProgress } from './components/UploadProgress';
-import { styles } from './ComposeScreen.styles';
 import { usePhotoUpload } from './hooks/usePhotoUpload';
 import { usePostSubmission } from './hooks/usePostSubmission';
 
@@ -46,25 +46,26 @@ export function ComposeScreen({ navigation, route }) {
     <Screen
       isOverlapped
       title={post ? 'Edit post' : 'New post'}
-      subtitle="Everyone can see it, with your nickname and level"
+      subtitle="Everyone can see it, with your nickname"
       onBack={navigation.goBack}
       footer={footer}
     >
-      <Card style={styles.card}>
-        <TextField
-          control={form.control}
-          name="text"
-          label="Your post"
-          placeholder="How is the road today?"
-          characterLimit={MAX_POST_LENGTH}
-          validate={validateText}
-          readOnly={isSubmitting}
-          multiline
-          style={styles.textInput}
-        />
-        {post?.photoKey ? <PostPhoto post={post} /> : null}
-        {!post && <PhotoField form={form} isDisabled={isSubmitting} />}
-        <TagField control={form.control} isDisabled={isSubmitting} />
+      <Card>
+        <Column gap="lg">
+          <TextField
+            control={form.control}
+            name="text"
+            label="Your post"
+            placeholder="How is the road today?"
+            characterLimit={MAX_POST_LENGTH}
+            validate={validateText}
+            readOnly={isSubmitting}
+            multiline
+          />
+          {post?.photoKey ? <PostPhoto post={post} /> : null}
+          {!post && <PhotoField form={form} isDisabled={isSubmitting} />}
+          <TagField control={form.control} isDisabled={isSubmitting} />
+        </Column>
       </Card>
     </Screen>
   );

@@ -164,17 +164,27 @@ describe('paging', () => {
     expect(listRequests('GET /posts')).toHaveLength(1);
   });
 
-  it('keeps the page being read when the screen returns', async () => {
-    await scrollToPost(16);
-    await scrollToPost(25);
-    await openTab('Fares');
-    await advanceTime(2 * MINUTE_MS);
-    api.requests.length = 0;
+  describe('after a return to the second page', () => {
+    beforeEach(async () => {
+      await scrollToPost(16);
+      await scrollToPost(25);
+      await openTab('Fares');
+      api.addPost({ text: POST_TEXT });
+      await advanceTime(2 * MINUTE_MS);
+      api.requests.length = 0;
+      await openTab('Feed');
+    });
 
-    await openTab('Feed');
+    it('refreshes only that page', () => {
+      expect(listRequests('GET /posts')).toMatchObject([{ query: { cursor: expect.any(String) } }]);
+      expect(listLoadedPostTexts()).toEqual(expectedTexts);
+    });
 
-    expect(listRequests('GET /posts')).toMatchObject([{ query: { cursor: expect.any(String) } }]);
-    expect(listLoadedPostTexts()).toEqual(expectedTexts);
+    it('loads new posts when the user reaches the top', async () => {
+      await scrollToPost(0);
+
+      expect(listLoadedPostTexts()[0]).toBe(POST_TEXT);
+    });
   });
 
   it('loads a failed page on Try again', async () => {

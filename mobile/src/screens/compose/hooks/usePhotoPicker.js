@@ -32,7 +32,7 @@ export function usePhotoPicker(form) {
       setIsCameraDenied(isPermissionDenied);
       if (photo) {
         form.setValue('photo', photo, { shouldDirty: true });
-        await form.trigger('text');
+        if (form.getFieldState('text').invalid) await form.trigger('text');
       }
     } catch {
       showErrorToast({ code: 'invalid_photo' });
