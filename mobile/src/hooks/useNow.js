@@ -4,7 +4,10 @@ import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectIsForeground } from '../store/connection.slice';
 
-/** Returns the device's time, updated every `intervalMs` while the screen is visible. */
+/**
+ * Returns the device's time while the screen is visible. It updates at each multiple of `intervalMs`,
+ * so all countdowns change together, and a rule that changes on the minute is applied on the minute.
+ */
 export function useNow(intervalMs = 15 * SECOND_MS) {
   const [now, setNow] = useState(() => Date.now());
   const isForeground = useSelector(selectIsForeground);
@@ -13,9 +16,14 @@ export function useNow(intervalMs = 15 * SECOND_MS) {
     useCallback(() => {
       if (!isForeground) return undefined;
 
-      setNow(Date.now());
-      const timer = setInterval(() => setNow(Date.now()), intervalMs);
-      return () => clearInterval(timer);
+      let timer;
+      function updateNow() {
+        const currentTime = Date.now();
+        setNow(currentTime);
+        timer = setTimeout(updateNow, intervalMs - (currentTime % intervalMs));
+      }
+      updateNow();
+      return () => clearTimeout(timer);
     }, [intervalMs, isForeground]),
   );
   return now;

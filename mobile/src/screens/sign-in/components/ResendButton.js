@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@trofare/common/time.js';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Caption } from '../../../components/Text';
@@ -21,7 +22,7 @@ export function ResendButton({ email, onCodeSent }) {
     },
   });
 
-  const remainingSeconds = RESEND_DELAY_SECONDS - Math.floor((now - sentAt) / SECOND_MS);
+  const remainingSeconds = RESEND_DELAY_SECONDS - (getUnixTime(now) - getUnixTime(sentAt));
   if (remainingSeconds > 0) {
     return <Caption>{`Send again in 0:${String(remainingSeconds).padStart(2, '0')}`}</Caption>;
   }
