@@ -1,6 +1,7 @@
 import { roundPosition } from '@trofare/common/geo.js';
 import { INCIDENT_TYPES } from '@trofare/common/incidents.js';
 import { MAX_NOTE_LENGTH } from '@trofare/common/limits.js';
+import { useEffect, useRef } from 'react';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
@@ -23,6 +24,11 @@ export function ReportIncidentSheet({ route: { params } }) {
   const { position, isLocating, permission } = usePosition();
   // While the device is locating, `position` is an earlier fix, which can be far down the road.
   const currentPosition = position && !isLocating ? roundPosition(position) : null;
+  // A toast's Retry calls the `saveValues` of an earlier render, and must send the position on screen.
+  const positionRef = useRef(null);
+  useEffect(() => {
+    positionRef.current = currentPosition;
+  });
   const submitItem = useItemSubmission({
     kind: 'incident',
     editedId: report?.id,
@@ -31,7 +37,7 @@ export function ReportIncidentSheet({ route: { params } }) {
   const { form, submitForm, isSubmitting } = useScreenForm({
     defaultValues: { type: report?.type ?? null, stationId: null, note: report?.note ?? '' },
     saveValues({ type, stationId, note }) {
-      const location = stationId ? { stationId } : currentPosition;
+      const location = stationId ? { stationId } : positionRef.current;
       return submitItem({ ...location, type, note: note.trim() || null });
     },
   });

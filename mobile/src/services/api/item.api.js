@@ -25,6 +25,13 @@ function listEditableEntries(kind, body) {
   );
 }
 
+/** Tells whether the two bodies differ only in fields that `updateItem` can change. */
+export function isEditableChange(kind, previousBody, body) {
+  return Object.keys({ ...previousBody, ...body })
+    .filter((name) => previousBody[name] !== body[name])
+    .every((name) => ITEM_ENDPOINTS[kind].editableFields.includes(name));
+}
+
 /** Sends the editable fields of `body`. Resolves to `{ item, user }`; a post has no `user`. */
 export async function updateItem(http, kind, { id, ...body }) {
   const { data } = await http.patch(
@@ -34,8 +41,21 @@ export async function updateItem(http, kind, { id, ...body }) {
   return { item: data[ITEM_ENDPOINTS[kind].replyField], user: data.user };
 }
 
-/** Resolves to `{ item, award, user }`. A post has only `item`, and an edit has no `award`. */
-export async function createItem(http, kind, body) {
+async function deleteItemIfStored(http, kind, id) {
+  try {
+    await deleteItem(http, kind, id);
+  } catch (error) {
+    if (error.status !== 404) throw error;
+  }
+}
+
+/**
+ * Deletes the earlier attempts in `replacedIds`, then creates the item. Resolves to
+ * `{ item, award, user }`. A post has only `item`, and an edit has no `award`.
+ */
+export async function createItem(http, kind, { replacedIds = [], ...body }) {
+  for (const replacedId of replacedIds) await deleteItemIfStored(http, kind, replacedId);
+
   const { path, replyField } = ITEM_ENDPOINTS[kind];
   const { data, status } = await http.post(path, body);
   const item = data[replyField];
