@@ -69,8 +69,8 @@ test('station detail of a busy station', async ({ openApp }) => {
   await getText(page, 'Last 3 hours').waitFor();
   await captureScreen(page, 'station-detail');
 
-  await pressButton(page, '8 earlier');
-  await getText(page, 'KaneshieMarketRunner').evaluate((name) => name.scrollIntoView());
+  await pressButton(page, '8 more');
+  await getText(page, 'Latest reports').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'station-detail-reports');
 });
 

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLargeText } from '../hooks/useLargeText';
 import { useServices } from '../hooks/useServices';
 import { radius, spacing, useTheme } from '../styles/theme';
@@ -25,13 +25,15 @@ function Tile({ option: { label, tone, symbol }, isSelected, onPress }) {
         { backgroundColor: tint, borderColor: isSelected ? text : tint },
       ]}
     >
-      <Row isSpread style={styles.symbols}>
-        {symbol}
-        {isSelected && <Icon name="check-circle" tone={tone} />}
-      </Row>
+      <View style={styles.symbol}>{symbol}</View>
       <Text variant="bodyStrong" tone={tone}>
         {label}
       </Text>
+      {isSelected && (
+        <View style={styles.checkMark}>
+          <Icon name="check-circle" tone={tone} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -77,6 +79,13 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.card,
   },
-  fullWidth: { flexBasis: '100%' },
-  symbols: { minHeight: 26 },
+  fullWidth: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.xxl,
+  },
+  symbol: { minHeight: 26, justifyContent: 'center' },
+  checkMark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -4,30 +4,27 @@ import { formatClockTime } from '@trofare/common/time.js';
 import { View } from 'react-native';
 import { Column, Row } from '../../../components/Layout';
 import { Caption } from '../../../components/Text';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { createStylesHook } from '../../../styles/theme';
 
 const TITLE = 'Last 3 hours';
 const CHART_HEIGHT = 72;
 const INTERVALS_PER_LABEL = 4;
-// Four labels share the width, so they cannot double in size.
-const MAX_LABEL_SCALE = 1.2;
+const LARGE_TEXT_INTERVALS_PER_LABEL = 6;
 
 function TimeAxis({ intervals }) {
   const styles = useStyles();
-  const labelledIntervals = intervals.filter(
-    (_interval, index) => index % INTERVALS_PER_LABEL === 0,
-  );
+  const intervalsPerLabel = useLargeText() ? LARGE_TEXT_INTERVALS_PER_LABEL : INTERVALS_PER_LABEL;
+  const labelledIntervals = intervals.filter((_interval, index) => index % intervalsPerLabel === 0);
 
   return (
     <Row gap="xs">
       {labelledIntervals.map(({ startsAt }) => (
-        <Caption key={startsAt} maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.hourLabel}>
+        <Caption key={startsAt} style={styles.timeLabel}>
           {formatClockTime(startsAt)}
         </Caption>
       ))}
-      <Caption maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.nowLabel}>
-        Now
-      </Caption>
+      <Caption style={styles.nowLabel}>Now</Caption>
     </Row>
   );
 }
@@ -63,6 +60,6 @@ const useStyles = createStylesHook(({ border, queueBars }) => ({
   short: { height: '48%', backgroundColor: queueBars.short },
   long: { height: '74%', backgroundColor: queueBars.long },
   very_long: { height: '100%', backgroundColor: queueBars.very_long },
-  hourLabel: { flex: 1 },
+  timeLabel: { flex: 1 },
   nowLabel: { position: 'absolute', right: 0 },
 }));

@@ -1,40 +1,41 @@
 import { joinCaption } from '@trofare/common/format.js';
-import { formatQueueWait, QUEUE_HISTORY_MS, QUEUE_LEVEL_TITLES } from '@trofare/common/queues.js';
+import { QUEUE_HISTORY_MS, QUEUE_LEVEL_LABELS } from '@trofare/common/queues.js';
 import { calculateAgeMs } from '@trofare/common/time.js';
-import { Avatar } from '../../../components/Avatar';
 import { ExpandableListCard } from '../../../components/ExpandableListCard';
+import { Icon } from '../../../components/Icon';
+import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { LiveStatus } from '../../../components/LiveStatus';
 import { OutboxEntryCard } from '../../../components/OutboxEntryCard';
-import { QueueBadge } from '../../../components/QueueBadge';
+import { QueueBars } from '../../../components/QueueBars';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Caption } from '../../../components/Text';
 import { useDialog } from '../../../hooks/useDialog';
 import { useItemActions } from '../../../hooks/useItemActions';
 import { useOutboxEntries } from '../../../hooks/useOutboxEntries';
 import { formatPastTime } from '../../../utils/dates';
-import { LEVEL_APPEARANCES } from '../../../utils/labels';
+import { LEVEL_APPEARANCES, QUEUE_LEVEL_TONES } from '../../../utils/labels';
 
 const COLLAPSED_REPORT_COUNT = 2;
 
 function QueueReportRow({ report, actions, now }) {
   const { showMenu } = useDialog();
   const { author, level, waitMin, observedAt } = report;
-  const waitText = waitMin === null ? null : formatQueueWait(report);
+  const timeText = formatPastTime(observedAt, now);
   const openMenu = () => showMenu({ title: `Report by ${author.displayName}`, actions });
 
   return (
     <ListRow
-      leading={<Avatar displayName={author.displayName} />}
-      title={author.displayName}
-      subtitle={joinCaption(LEVEL_APPEARANCES[author.level].label, formatPastTime(observedAt, now))}
-      value={
-        <>
-          <QueueBadge level={level} />
-          {waitText ? <Caption>{waitText}</Caption> : null}
-        </>
+      leading={
+        <IconCircle tone={QUEUE_LEVEL_TONES[level]}>
+          <QueueBars level={level} height={15} />
+        </IconCircle>
       }
-      spokenValue={joinCaption(QUEUE_LEVEL_TITLES[level], waitText)}
+      title={joinCaption(QUEUE_LEVEL_LABELS[level], waitMin !== null && `${waitMin} min`)}
+      subtitle={joinCaption(author.displayName, LEVEL_APPEARANCES[author.level].label)}
+      value={<Caption>{timeText}</Caption>}
+      spokenValue={timeText}
+      trailing={actions.length > 0 && <Icon name="dots-horizontal" />}
       onPress={actions.length > 0 ? openMenu : undefined}
     />
   );
@@ -63,7 +64,7 @@ export function QueueReportList({ stationId, detailQuery, now }) {
         <ExpandableListCard
           items={reports}
           collapsedCount={COLLAPSED_REPORT_COUNT}
-          hiddenItemsText="earlier"
+          hiddenItemsText="more"
           renderItem={(report) => (
             <QueueReportRow
               key={report.id}

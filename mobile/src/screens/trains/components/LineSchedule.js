@@ -1,4 +1,3 @@
-import { joinCaption } from '@trofare/common/format.js';
 import { View } from 'react-native';
 import { ExpandableListCard } from '../../../components/ExpandableListCard';
 import { Icon } from '../../../components/Icon';
@@ -16,7 +15,6 @@ export function LineSchedule({ railLine, trains, now, onFlagDelay }) {
   const styles = useStyles();
   const { name, isConfirmed, timetableSource, timetableDate } = railLine;
   const departedCount = trains.filter(({ isDeparted }) => isDeparted).length;
-  const sourceText = joinCaption(timetableSource, timetableDate && formatDate(timetableDate));
 
   return (
     <Column gap="sm" style={styles.section}>
@@ -53,7 +51,10 @@ export function LineSchedule({ railLine, trains, now, onFlagDelay }) {
           message="Ask at the station before you travel."
         />
       )}
-      {sourceText ? <Caption>{`Source: ${sourceText}`}</Caption> : null}
+      <Column>
+        {timetableSource ? <Caption>{`Source: ${timetableSource}`}</Caption> : null}
+        {timetableDate ? <Caption>{`Times as of ${formatDate(timetableDate)}`}</Caption> : null}
+      </Column>
     </Column>
   );
 }
