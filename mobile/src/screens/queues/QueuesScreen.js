@@ -17,9 +17,8 @@ import { useQueues } from '../../hooks/useQueues';
 import { useRooms } from '../../hooks/useRooms';
 import { useSavedRoute } from '../../hooks/useSavedRoute';
 import { useStations } from '../../hooks/useStations';
-import { sortStations } from '../../utils/station-order';
 import { StationQueueCard } from './components/StationQueueCard';
-import { listQueueStations } from './station-list';
+import { listQueueStations, sortQueueStations } from './station-list';
 
 export function QueuesScreen() {
   const now = useNow();
@@ -30,14 +29,17 @@ export function QueuesScreen() {
   const pendingEntries = useOutboxEntries('queue').filter(({ status }) => status === 'pending');
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
-  const sortedStations = useMemo(() => sortStations(stations, position), [stations, position]);
+  const { sortedStations, orderText } = useMemo(
+    () => sortQueueStations({ stations, position, savedRoute }),
+    [stations, position, savedRoute],
+  );
   const listedStations = useMemo(
     () => listQueueStations({ stations: sortedStations, query, savedRoute, queuesByStationId }),
     [sortedStations, query, savedRoute, queuesByStationId],
   );
   // Rows off screen subscribe too, so that each is current when it scrolls into view.
   useRooms(listedStations.map(({ id }) => getStationRoom(id)));
-  const defaultHeading = position ? 'Nearest first' : 'Major stations first';
+  const isLoaded = queuesQuery.data !== undefined;
 
   return (
     <ListScreen
@@ -52,7 +54,7 @@ export function QueuesScreen() {
         <StationQueueCard
           station={station}
           queue={queuesByStationId.get(station.id)}
-          isLoaded={queuesQuery.data !== undefined}
+          isLoaded={isLoaded}
           isLoading={queuesQuery.isLoading}
           hasPendingReport={pendingEntries.some(({ body }) => body.stationId === station.id)}
           position={position}
@@ -60,14 +62,11 @@ export function QueuesScreen() {
         />
       )}
     >
-      {queuesQuery.data ? (
-        <ConnectionNotice query={queuesQuery} />
-      ) : (
-        <QueryPlaceholder query={queuesQuery} skeleton={null} />
-      )}
+      {isLoaded && <ConnectionNotice query={queuesQuery} />}
+      {!isLoaded && query === '' && <QueryPlaceholder query={queuesQuery} skeleton={null} />}
       {query === '' && <LocationNotice />}
       {listedStations.length > 0 ? (
-        <SectionHeader title={query ? 'Matching stations' : defaultHeading}>
+        <SectionHeader title={query ? 'Matching stations' : orderText}>
           <LiveStatus query={queuesQuery} />
         </SectionHeader>
       ) : (

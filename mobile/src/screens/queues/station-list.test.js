@@ -1,4 +1,4 @@
-import { listQueueStations } from './station-list';
+import { listQueueStations, sortQueueStations } from './station-list';
 
 const STATIONS = [
   { id: 'madina', name: 'Madina', aliases: [], isMajor: true, kind: 'trotro' },
@@ -19,6 +19,14 @@ it('adds both ends of the saved route', () => {
   const savedRoute = { originStationId: 'osu', destStationId: 'dome' };
 
   expect(listStationIds({ savedRoute })).toEqual(['madina', 'osu', 'dome']);
+});
+
+it('sorts the ends of the saved route first without a position', () => {
+  const savedRoute = { originStationId: 'osu', destStationId: 'dome' };
+
+  const { sortedStations } = sortQueueStations({ stations: STATIONS, position: null, savedRoute });
+
+  expect(sortedStations.map(({ id }) => id)).toEqual(['dome', 'osu', 'madina']);
 });
 
 it('adds a station with a current queue', () => {

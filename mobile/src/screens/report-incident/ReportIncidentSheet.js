@@ -70,6 +70,8 @@ export function ReportIncidentSheet({ route: { params } }) {
         name="note"
         label="Add a note (optional)"
         isLabelInline
+        multiline
+        submitBehavior="blurAndSubmit"
         characterLimit={MAX_NOTE_LENGTH}
       />
     </Sheet>
