@@ -3,6 +3,7 @@ import {
   failRequests,
   fillField,
   getText,
+  openTab,
   pickStation,
   pressButton,
   setOffline,
@@ -63,4 +64,14 @@ test('incidents error', async ({ openApp }) => {
   await pressButton(page, INCIDENTS_BUTTON);
   await getText(page, 'Something went wrong').waitFor();
   await captureScreen(page, 'incidents-error');
+});
+
+test('incidents edit', async ({ openApp, commuterSession }) => {
+  const page = await openApp({ session: commuterSession });
+  await openTab(page, 'Me');
+  await pressButton(page, /^My reports/);
+  await openTab(page, 'Incidents');
+  await pressButton(page, /^Traffic/);
+  await pressButton(page, 'Edit report');
+  await captureScreen(page, 'report-incident-edit');
 });

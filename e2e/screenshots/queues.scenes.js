@@ -34,6 +34,13 @@ test('queues list', async ({ openApp }) => {
   await captureScreen(page, 'queues-no-match');
 });
 
+test('queues without location', async ({ openApp, commuterSession }) => {
+  const page = await openApp({ session: commuterSession });
+  await openTab(page, 'Queues');
+  await getText(page, 'My commute first').waitFor();
+  await captureScreen(page, 'queues-no-location');
+});
+
 test('queues loading', async ({ openApp }) => {
   const page = await openApp({
     preparePage: (page) => stallRequests(page, '**/{queues,stations/*}'),
