@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { REJECTED_EMAIL } from '../../../dev/fakes/smtp-server.js';
 import { startDatabaseProxy } from '../support/database-proxy.js';
 import {
   bindToInstance,
@@ -17,7 +18,7 @@ import {
 } from '../support/index.js';
 import { runScript, startServerProcess } from '../support/processes.js';
 import { runWithRouteLocked, waitForBlockedQueries } from '../support/row-locks.js';
-import { REJECTED_EMAIL, startSmtpServer } from '../support/smtp-server.js';
+import { startSmtpServer } from '../support/smtp-server.js';
 
 setUpTestServer();
 
