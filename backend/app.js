@@ -7,6 +7,8 @@ import { ROUTERS_BY_PATH } from './routes/index.js';
 
 const MAX_JSON_BODY_SIZE = '16kb';
 const PREFLIGHT_TTL_SECONDS = 7200;
+// The other lists are compressed once, when they are cached.
+const UNCACHED_LIST_PATHS = ['/posts', '/leaderboard', '/me', '/admin'];
 
 /** Without this header, a phone's HTTP cache may reuse a reply for as long as it chooses. */
 function requireRevalidation(_req, res, next) {
@@ -27,7 +29,7 @@ export function createApp(context) {
   // Any origin is safe because the only credential is a Bearer token, never a cookie.
   app.use(cors({ maxAge: PREFLIGHT_TTL_SECONDS, exposedHeaders: 'Retry-After' }));
   app.use(requireRevalidation);
-  app.use(compression());
+  app.use(UNCACHED_LIST_PATHS, compression());
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   for (const [path, router] of Object.entries(ROUTERS_BY_PATH)) app.use(path, router);
   app.use(rejectUnknownPath);

@@ -1,7 +1,6 @@
 // A report here is `{ userId, amountPesewas, vehicle, observedAt }`. An eligible report is visible
 // and is not an uncorroborated outlier.
-import { groupByKey } from './collections.js';
-import { calculateAgeMs, DAY_MS, formatIsoDate, getDayStart, toEpochMs } from './time.js';
+import { calculateAgeMs, DAY_MS, getDayStart, toEpochMs } from './time.js';
 
 export const VEHICLES = ['trotro', 'bus'];
 export const FARE_WINDOW_MS = DAY_MS;
@@ -82,17 +81,4 @@ export function calculateCurrentFare(eligibleReports, now) {
 /** Returns 00:00 of the first day of the fare trend, in epoch milliseconds. */
 export function getFareTrendStart(now) {
   return getDayStart(now) - (FARE_TREND_DAY_COUNT - 1) * DAY_MS;
-}
-
-/** Returns `{ date, farePesewas }` for each trend day that has a report, oldest first. */
-export function calculateFareTrend(eligibleReports, now) {
-  const trendStart = getFareTrendStart(now);
-  const reportsByDate = groupByKey(
-    eligibleReports.filter(({ observedAt }) => toEpochMs(observedAt) >= trendStart),
-    ({ observedAt }) => formatIsoDate(observedAt),
-  );
-  return [...reportsByDate.keys()].sort().map((date) => ({
-    date,
-    farePesewas: calculateMedian(reportsByDate.get(date).map(({ amountPesewas }) => amountPesewas)),
-  }));
 }

@@ -2,12 +2,9 @@ import { serializePostPage } from '../serializers/post.serializer.js';
 import { REPORT_SERIALIZERS } from '../serializers/report.serializer.js';
 import { serializeRestriction, serializeUser } from '../serializers/user.serializer.js';
 import { deleteAccount } from '../services/account-deletion.service.js';
-import {
-  countUserItems,
-  getUserPostPage,
-  getUserReportPage,
-} from '../services/activity.service.js';
+import { countUserItems, getUserReportPage } from '../services/activity.service.js';
 import { deleteBlock, listBlocks } from '../services/block.service.js';
+import { getUserPostPage } from '../services/feed.service.js';
 import { listUserIncidentIds } from '../services/incident.service.js';
 import { clearPushTokens, registerPushToken } from '../services/push-token.service.js';
 import { getUser, updateUser } from '../services/user.service.js';

@@ -15,7 +15,9 @@ export async function up({ context: runSql }) {
       flag_count integer NOT NULL,
       created_at timestamptz NOT NULL
     );
-    CREATE INDEX ON fare_reports (route_id, observed_at, sequence_number);
+    -- The fare trend reads only this index.
+    CREATE INDEX ON fare_reports (route_id, observed_at, sequence_number)
+      INCLUDE (amount_pesewas, status, is_counted);
     CREATE INDEX ON fare_reports (route_id) WHERE is_outlier;
     CREATE INDEX ON fare_reports (user_id, sequence_number);
     CREATE INDEX ON fare_reports (created_at) WHERE status = 'hidden' OR flag_count > 0;

@@ -1,22 +1,12 @@
 import { DataTypes } from 'sequelize';
 import { createItemAttributes } from './shared-definitions.js';
 
-// Sequelize reads a DECIMAL column as a string.
-function createCoordinateAttribute(name) {
-  return {
-    type: DataTypes.DECIMAL,
-    get() {
-      return Number(this.getDataValue(name));
-    },
-  };
-}
-
 export function defineIncident(sequelize) {
   return sequelize.define('Incident', {
     ...createItemAttributes(),
     type: DataTypes.TEXT,
-    lat: createCoordinateAttribute('lat'),
-    lng: createCoordinateAttribute('lng'),
+    lat: DataTypes.DOUBLE,
+    lng: DataTypes.DOUBLE,
     stationId: DataTypes.TEXT,
     routeId: DataTypes.TEXT,
     note: DataTypes.TEXT,

@@ -14,15 +14,11 @@ export function serializePost(post, author) {
   };
 }
 
-export function serializePostView({ post, isLiked, isOwn }) {
-  return {
-    ...serializePost(post, post.author),
-    photoSize: post.photoKey && { width: post.photo.width, height: post.photo.height },
-    isLiked,
-    isOwn,
-  };
+export function serializePostView(postView) {
+  const { author, photoSize, isLiked, isOwn } = postView;
+  return { photoSize, isLiked, isOwn, ...serializePost(postView, author) };
 }
 
-export function serializePostPage({ postViews, nextCursor }) {
-  return { posts: postViews.map(serializePostView), nextCursor };
+export function serializePostPage({ items, nextCursor }) {
+  return { posts: items.map(serializePostView), nextCursor };
 }

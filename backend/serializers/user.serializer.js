@@ -20,8 +20,8 @@ export function serializeUser(user, now) {
   };
 }
 
-export function serializeLeaderboardEntry({ rank, user, points }) {
-  return { rank, ...serializeAuthor(user), points };
+export function serializeLeaderboardEntry(entry) {
+  return { rank: entry.rank, ...serializeAuthor(entry), points: entry.score };
 }
 
 /** Serializes a block or a suspension. */

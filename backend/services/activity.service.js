@@ -1,6 +1,5 @@
 // A user's own reports and posts, hidden ones included.
 import { AUTHOR_INCLUDE } from '../models/shared-definitions.js';
-import { findPostViews } from './feed.service.js';
 import { getItemModel } from './item.service.js';
 import { findItemPage } from './page.service.js';
 
@@ -10,10 +9,6 @@ export function getUserReportPage(context, userId, { kind, cursor }) {
     cursor,
     include: AUTHOR_INCLUDE,
   });
-}
-
-export function getUserPostPage(context, userId, { cursor }) {
-  return findPostViews(context, { viewerId: userId, where: { userId }, cursor });
 }
 
 export async function countUserItems({ models }, userId) {

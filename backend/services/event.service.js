@@ -48,7 +48,7 @@ export function publishChangedQueue(context, stationId) {
 }
 
 async function publishIncidentEvent(context, eventName, incident, payload) {
-  context.cache.invalidateKeys([CACHE_KEYS.incidents]);
+  context.cache.invalidateKeys([CACHE_KEYS.incidentRows, CACHE_KEYS.incidents]);
   const { routes, stationsById } = await loadNetwork(context);
   const routeIds = routes
     .filter((route) => isIncidentOnRoute(incident, route, stationsById))

@@ -61,7 +61,7 @@ async function changeAmount(scope, { item: report, author }, amount) {
   const { transaction, now } = scope;
   const otherReports = await loadFareSample(
     scope,
-    { routeId: report.routeId, id: { [Op.ne]: report.id } },
+    { routeId: report.routeId, excludedId: report.id },
     now,
   );
   await report.update(classifyAmount(amount, calculateCurrentFare(otherReports, now)), {

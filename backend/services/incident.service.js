@@ -2,22 +2,29 @@ import { roundPosition } from '@trofare/common/geo.js';
 import { calculateIncidentExpiry, isIncidentExpired } from '@trofare/common/incidents.js';
 import { Op } from 'sequelize';
 import { AUTHOR_INCLUDE, NEWEST_REPORT_FIRST } from '../models/shared-definitions.js';
+import { CACHE_KEYS } from '../utils/cache.js';
 import { ApiError, createNotFoundError } from '../utils/errors.js';
 import { publishChangedIncident, publishNewIncident } from './event.service.js';
 import { submitReport } from './report.service.js';
 import { getRow, lockRow, runUserTransaction } from './transaction.service.js';
 
-export function listActiveIncidents({ models, clock }) {
-  return models.Incident.findAll({
-    where: { status: 'visible', expiresAt: { [Op.gt]: clock.now() } },
-    include: AUTHOR_INCLUDE,
-    order: NEWEST_REPORT_FIRST,
-  });
-}
-
 /** Returns the last instant at which all of `incidents` are active. */
 export function getIncidentsValidUntil(incidents) {
   return Math.min(...incidents.map(({ expiresAt }) => expiresAt - 1));
+}
+
+/** The rows are cached, because the detail of every route reads them all. */
+export function listActiveIncidents({ models, clock, cache }) {
+  return cache.getValue(CACHE_KEYS.incidentRows, async () => {
+    const incidents = await models.Incident.findAll({
+      where: { status: 'visible', expiresAt: { [Op.gt]: clock.now() } },
+      include: AUTHOR_INCLUDE,
+      order: NEWEST_REPORT_FIRST,
+      raw: true,
+      nest: true,
+    });
+    return { value: incidents, validUntil: getIncidentsValidUntil(incidents) };
+  });
 }
 
 async function insertIncident({ models, transaction }, sharedValues, input) {

@@ -1,59 +1,54 @@
+// An entry is `{ rank, score, displayName, points }`. `score` is the points of the period.
 import { LEADERBOARD_SIZE } from '@trofare/common/points.js';
 import { getWeekStart } from '@trofare/common/time.js';
-import { Op } from 'sequelize';
-import { getUser } from './user.service.js';
+import { selectRows } from './transaction.service.js';
 
-/** Describes how `period` scores users: the column, its extra filter and one user's score. */
-function createScoring(period, now) {
-  if (period === 'all') return { column: 'points', where: {}, getPoints: (user) => user.points };
+const PERIODS = {
+  all: { column: 'points', condition: 'points > 0', getStart: () => 0 },
+  week: {
+    column: 'weekly_points',
+    condition: 'weekly_points > 0 AND week_start = $periodStart',
+    getStart: getWeekStart,
+  },
+};
 
-  return {
-    column: 'weeklyPoints',
-    where: { weekStart: getWeekStart(now) },
-    getPoints: (user) => user.getWeeklyPoints(now),
-  };
-}
-
-function matchPointsAbove({ column, where }, points) {
-  return { ...where, [column]: { [Op.gt]: points } };
-}
-
-async function listTopEntries({ models }, scoring) {
-  const { column } = scoring;
-  const users = await models.User.findAll({
-    attributes: ['displayName', 'points', 'weeklyPoints'],
-    where: matchPointsAbove(scoring, 0),
-    order: [[column, 'DESC'], 'displayNameKey'],
-    limit: LEADERBOARD_SIZE,
-    raw: true,
-  });
-  // Equal points share the rank of the first user who has them.
-  const scores = users.map((user) => user[column]);
-  return users.map((user) => ({
-    user,
-    points: user[column],
-    rank: scores.indexOf(user[column]) + 1,
-  }));
+async function listTopEntries(context, { column, condition }, periodStart) {
+  const users = await selectRows(
+    context,
+    `SELECT display_name AS "displayName", points, ${column} AS score
+     FROM users
+     WHERE ${condition}
+     ORDER BY score DESC, display_name_key
+     LIMIT ${LEADERBOARD_SIZE}`,
+    { periodStart },
+  );
+  // Equal scores share the rank of the first user who has them.
+  const scores = users.map(({ score }) => score);
+  return users.map((user) => ({ rank: scores.indexOf(user.score) + 1, ...user }));
 }
 
 /** Returns null for a user with 0 points, who is unranked. */
-async function findOwnEntry(context, scoring, userId) {
-  const user = await getUser(context, userId);
-  const points = scoring.getPoints(user);
-  if (points === 0) return null;
-
-  const higherUserCount = await context.models.User.count({
-    where: matchPointsAbove(scoring, points),
-  });
-  return { user, points, rank: higherUserCount + 1 };
+async function findOwnEntry(context, { column, condition }, periodStart, userId) {
+  const [entry = null] = await selectRows(
+    context,
+    `SELECT display_name AS "displayName", points, ${column} AS score,
+            (SELECT 1 + coalesce(sum(user_count), 0)::int
+             FROM score_counts
+             WHERE period_start = $periodStart AND score_counts.points > users.${column}) AS rank
+     FROM users
+     WHERE id = $userId AND ${condition}`,
+    { periodStart, userId },
+  );
+  return entry;
 }
 
 /** `userId` is undefined for a guest. */
-export async function getLeaderboard(context, { period, userId }) {
-  const scoring = createScoring(period, context.clock.now());
+export async function getLeaderboard(context, { period: periodName, userId }) {
+  const period = PERIODS[periodName];
+  const periodStart = new Date(period.getStart(context.clock.now()));
   const [topEntries, ownEntry] = await Promise.all([
-    listTopEntries(context, scoring),
-    userId ? findOwnEntry(context, scoring, userId) : null,
+    listTopEntries(context, period, periodStart),
+    userId ? findOwnEntry(context, period, periodStart, userId) : null,
   ]);
   return { topEntries, ownEntry };
 }

@@ -1,6 +1,6 @@
 import { calculateAward, POINT_COOLDOWN_MS } from '@trofare/common/points.js';
 import { getDayStart, getWeekStart } from '@trofare/common/time.js';
-import { QueryTypes } from 'sequelize';
+import { selectRows } from './transaction.service.js';
 
 /** `user` must be locked. `earnedAt` decides whether the change belongs to the current week. */
 async function addUserPoints({ transaction, now }, user, pointDelta, earnedAt) {
@@ -18,9 +18,10 @@ async function addUserPoints({ transaction, now }, user, pointDelta, earnedAt) {
   );
 }
 
-function loadAwardHistory({ sequelize, transaction, now }, { userId, kind, targetId }) {
-  const dayStart = getDayStart(now);
-  return sequelize.query(
+async function loadAwardHistory(scope, { userId, kind, targetId }) {
+  const dayStart = getDayStart(scope.now);
+  const [history] = await selectRows(
+    scope,
     `SELECT coalesce(sum(awarded_points) FILTER (WHERE created_at >= $dayStart), 0)::int
               AS "pointsAwardedToday",
             max(created_at) FILTER (WHERE kind = $kind AND target_id IS NOT DISTINCT FROM $targetId)
@@ -28,18 +29,14 @@ function loadAwardHistory({ sequelize, transaction, now }, { userId, kind, targe
      FROM point_events
      WHERE user_id = $userId AND created_at >= $historyStart AND awarded_points > 0`,
     {
-      bind: {
-        userId,
-        kind,
-        targetId,
-        dayStart: new Date(dayStart),
-        historyStart: new Date(dayStart - POINT_COOLDOWN_MS),
-      },
-      type: QueryTypes.SELECT,
-      plain: true,
-      transaction,
+      userId,
+      kind,
+      targetId,
+      dayStart: new Date(dayStart),
+      historyStart: new Date(dayStart - POINT_COOLDOWN_MS),
     },
   );
+  return history;
 }
 
 /** Records the point event of a new `report` and returns its award. `user` must be locked. */

@@ -1,15 +1,9 @@
 import { isPostEditable } from '@trofare/common/posts.js';
 import { ApiError, createFieldError, createNotFoundError } from '../utils/errors.js';
-import { findPostViews } from './feed.service.js';
+import { getPostView } from './feed.service.js';
 import { changeItem } from './item.service.js';
 import { isPhotoAttachable } from './photo.service.js';
 import { getRow, lockRow, runUserTransaction } from './transaction.service.js';
-
-async function getPostView(context, viewerId, id) {
-  const { postViews } = await findPostViews(context, { viewerId, where: { id } });
-  if (postViews.length === 0) throw createNotFoundError('post', id);
-  return postViews[0];
-}
 
 async function assertAttachmentsExist(
   { models, transaction, now },

@@ -1,19 +1,12 @@
 import { predatesFareChange } from '@trofare/common/fare-changes.js';
-import {
-  calculateFareTrend,
-  calculateMedian,
-  getFareTrendStart,
-  LISTED_FARE_REPORT_COUNT,
-  VEHICLES,
-} from '@trofare/common/fares.js';
+import { calculateMedian, LISTED_FARE_REPORT_COUNT, VEHICLES } from '@trofare/common/fares.js';
 import { isIncidentOnRoute } from '@trofare/common/incidents.js';
 import { DAY_MS, getDayStart } from '@trofare/common/time.js';
-import { Op } from 'sequelize';
 import { AUTHOR_INCLUDE, NEWEST_REPORT_FIRST } from '../models/shared-definitions.js';
 import {
   getFareValidUntil,
-  listEligibleReports,
   loadFareSample,
+  loadFareTrend,
   refreshExpiredFare,
 } from './fare-summary.service.js';
 import { getIncidentsValidUntil, listActiveIncidents } from './incident.service.js';
@@ -80,11 +73,11 @@ async function listRouteIncidents(context, route) {
 export async function getRouteDetail(context, routeId) {
   const now = context.clock.now();
   const { route, fareChange } = await getRouteWithFare(context, routeId);
-  const [fareReports, incidents, sample, trendReports] = await Promise.all([
+  const [fareReports, incidents, sample, fareTrend] = await Promise.all([
     listLatestFareReports(context, routeId),
     listRouteIncidents(context, route),
     loadFareSample(context, { routeId }, now),
-    listEligibleReports(context, { routeId, observedAt: { [Op.gte]: getFareTrendStart(now) } }),
+    loadFareTrend(context, routeId, now),
   ]);
   const reportsSinceChange = sample.filter(
     ({ observedAt }) => !predatesFareChange(observedAt, fareChange),
@@ -94,7 +87,7 @@ export async function getRouteDetail(context, routeId) {
     route,
     fareReports,
     incidents,
-    fareTrend: calculateFareTrend(trendReports, now),
+    fareTrend,
     vehicleFares: calculateVehicleFares(sample),
     fareChange,
     fareSinceChange: fareChange && summarizeReports(reportsSinceChange),

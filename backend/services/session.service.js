@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { QueryTypes } from 'sequelize';
 import { hashSessionToken } from '../utils/hashes.js';
+import { selectRows } from './transaction.service.js';
 
 const TOKEN_BYTE_COUNT = 32;
 const BEARER_PATTERN = /^Bearer (\S+)$/i;
@@ -16,19 +16,21 @@ export async function createSession({ models, clock, transaction }, userId) {
 }
 
 /** Returns the session for an `authorization` header value, or null. */
-export async function findSession({ sequelize }, authorization) {
+export async function findSession(context, authorization) {
   const token = BEARER_PATTERN.exec(authorization)?.[1];
   if (!token) return null;
 
-  return sequelize.query(
+  const [session = null] = await selectRows(
+    context,
     `SELECT token_hash AS "tokenHash", user_id AS "userId", role,
             suspensions.id IS NOT NULL AS "isSuspended"
      FROM sessions
      JOIN users ON users.id = user_id
      LEFT JOIN suspensions USING (auth_subject)
-     WHERE token_hash = $1`,
-    { bind: [hashSessionToken(token)], type: QueryTypes.SELECT, plain: true },
+     WHERE token_hash = $tokenHash`,
+    { tokenHash: hashSessionToken(token) },
   );
+  return session;
 }
 
 export async function deleteSession({ models }, tokenHash) {

@@ -4,9 +4,9 @@ import {
   QUEUE_HISTORY_MS,
   QUEUE_REPORT_TTL_MS,
 } from '@trofare/common/queues.js';
-import { Op, QueryTypes } from 'sequelize';
+import { Op } from 'sequelize';
 import { AUTHOR_INCLUDE, NEWEST_REPORT_FIRST } from '../models/shared-definitions.js';
-import { getRow } from './transaction.service.js';
+import { getRow, selectRows } from './transaction.service.js';
 
 const LISTED_QUEUE_REPORT_COUNT = 50;
 
@@ -15,18 +15,16 @@ export function listStations({ models }) {
 }
 
 /** Returns the newest report of each chart interval, so that a busy station's chart stays whole. */
-function loadQueueHistory({ sequelize }, stationId, historyStart) {
-  return sequelize.query(
+function loadQueueHistory(context, stationId, historyStart) {
+  return selectRows(
+    context,
     `SELECT DISTINCT ON (interval_index)
             floor(extract(epoch FROM observed_at) * 1000 / $intervalMs) AS interval_index,
             level, wait_min AS "waitMin", observed_at AS "observedAt"
      FROM queue_reports
      WHERE station_id = $stationId AND status = 'visible' AND observed_at >= $historyStart
      ORDER BY interval_index DESC, observed_at DESC, sequence_number DESC`,
-    {
-      bind: { stationId, historyStart, intervalMs: QUEUE_HISTORY_INTERVAL_MS },
-      type: QueryTypes.SELECT,
-    },
+    { stationId, historyStart, intervalMs: QUEUE_HISTORY_INTERVAL_MS },
   );
 }
 

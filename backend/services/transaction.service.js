@@ -1,12 +1,17 @@
 // A `scope` is the context plus the open `transaction` and the transaction's `now`.
 // To prevent deadlocks, rows are locked in this order: user, route or station, item.
-import { Transaction } from 'sequelize';
+import { QueryTypes, Transaction } from 'sequelize';
 import { createNotFoundError, createUnauthorizedError } from '../utils/errors.js';
 
 export function runTransaction(context, runInScope) {
   return context.sequelize.transaction((transaction) =>
     runInScope({ ...context, transaction, now: context.clock.now() }),
   );
+}
+
+/** Runs `sql` in the scope's transaction, if there is one. `bind` holds its `$name` parameters. */
+export function selectRows({ sequelize, transaction }, sql, bind) {
+  return sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT });
 }
 
 export function createRowNotFoundError(model, id) {

@@ -8,6 +8,7 @@ const CLEAR_EVENT = 'cache:clear';
 
 export const CACHE_KEYS = {
   network: 'network',
+  incidentRows: 'incident-rows',
   stations: 'stations',
   routes: 'routes',
   queues: 'queues',

@@ -125,6 +125,17 @@ describe('route detail', () => {
     ]);
   });
 
+  it('starts each day of the trend at midnight in Accra', async () => {
+    clock.setTime('2027-03-10T00:00:00Z');
+    await createRouteWithFares([5], { ageSeconds: 1 });
+    await createRouteWithFares([7]);
+
+    expect((await getRouteDetail()).fareTrend).toEqual([
+      { date: '2027-03-09', fare: 5 },
+      { date: '2027-03-10', fare: 7 },
+    ]);
+  });
+
   it('has a fare per vehicle when both are reported', async () => {
     await createRouteWithFares([6, 7], { vehicle: 'trotro' });
     await createRouteWithFares([4], { vehicle: 'bus' });

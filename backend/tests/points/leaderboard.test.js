@@ -1,4 +1,12 @@
-import { clock, createItem, createTestUser, getBody, setUpTestServer } from '../support/index.js';
+import {
+  clock,
+  createItem,
+  createTestUser,
+  getBody,
+  GUEST,
+  sendRequest,
+  setUpTestServer,
+} from '../support/index.js';
 
 setUpTestServer();
 
@@ -35,11 +43,70 @@ describe('with 51 ranked users', () => {
     expect((await getLeaderboard('all')).leaderboardEntries).toHaveLength(50);
   });
 
+  it('compresses the reply', async () => {
+    const response = await sendRequest(GUEST, 'GET', '/leaderboard?period=all');
+
+    expect(response.headers['content-encoding']).toBe('gzip');
+  });
+
   it('gives the rank of a caller below them', async () => {
     const user = await createTestUser({ points: 5 });
 
     expect((await getLeaderboard('all', user)).ownEntry.rank).toBe(52);
   });
+});
+
+describe.each(['all', 'week'])("the caller's rank for period %s", (period) => {
+  let caller;
+  beforeEach(async () => {
+    ({ user: caller } = await createItem('queue'));
+  });
+
+  async function getOwnRank() {
+    return (await getLeaderboard(period, caller)).ownEntry.rank;
+  }
+
+  it('is shared with a user who has equal points', async () => {
+    await createItem('queue');
+
+    expect(await getOwnRank()).toBe(1);
+  });
+
+  it('counts a user who has scored twice once', async () => {
+    const { user } = await createItem('fare');
+    await createItem('incident', {}, user);
+
+    expect(await getOwnRank()).toBe(2);
+  });
+
+  it('counts each of several users who score concurrently', async () => {
+    const kinds = Array(5).fill(['fare', 'incident']).flat();
+    await Promise.all(kinds.map((kind) => createItem(kind)));
+
+    expect(await getOwnRank()).toBe(11);
+  });
+
+  it('rises when a higher user deletes their report', async () => {
+    const { user, url } = await createItem('fare');
+    await sendRequest(user, 'DELETE', url).expect(204);
+
+    expect(await getOwnRank()).toBe(1);
+  });
+
+  it('rises when a higher user deletes their account', async () => {
+    const { user } = await createItem('fare');
+    await sendRequest(user, 'DELETE', '/me').expect(204);
+
+    expect(await getOwnRank()).toBe(1);
+  });
+});
+
+it("leaves last week's scores out of the caller's weekly rank", async () => {
+  await createItem('fare');
+  clock.setTime('2027-03-15T00:00:00Z');
+  const { user } = await createItem('queue');
+
+  expect((await getLeaderboard('week', user)).ownEntry.rank).toBe(1);
 });
 
 it('ranks the week by the points earned in it', async () => {

@@ -7,7 +7,8 @@ export const DEPARTURE_ID = '5d1c7a52-3c0e-4b6f-9a55-0f6f2f1f8e01';
 const RAIL_STATION_IDS = ['rail-tema-harbour', 'rail-ashaiman', 'rail-afienya'];
 const STATION_IDS = ['madina', 'circle', 'kaneshie', 'kasoa', 'lapaz', ...RAIL_STATION_IDS];
 
-const PRESERVED_TABLES = ['migrations', 'auth_secrets'];
+// Deleting the users returns every row of score_counts to 0.
+const PRESERVED_TABLES = ['migrations', 'auth_secrets', 'score_counts'];
 // Other tables reference these, so they are emptied last and in this order.
 const REFERENCED_TABLES = ['photos', 'users', 'routes', 'rail_lines', 'stations'];
 

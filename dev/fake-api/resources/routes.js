@@ -1,12 +1,14 @@
+import { groupByKey } from '@trofare/common/collections.js';
 import { predatesFareChange } from '@trofare/common/fare-changes.js';
 import {
-  calculateFareTrend,
   calculateMedian,
+  getFareTrendStart,
   LISTED_FARE_REPORT_COUNT,
   VEHICLES,
 } from '@trofare/common/fares.js';
 import { toCedis } from '@trofare/common/money.js';
 import { createRouteId, formatRouteLabel, listRouteStationIds } from '@trofare/common/routes.js';
+import { formatIsoDate } from '@trofare/common/time.js';
 import { buildWatchCommute } from '@trofare/common/watch-payload.js';
 import { requireAdmin } from '../guards.js';
 import {
@@ -38,6 +40,14 @@ function serializeMedian(reports) {
     : null;
 }
 
+function serializeFareTrend(eligibleReports) {
+  const reportsByDate = groupByKey(eligibleReports, ({ observedAt }) => formatIsoDate(observedAt));
+  return [...reportsByDate.keys()]
+    .filter((date) => date >= formatIsoDate(getFareTrendStart(Date.now())))
+    .sort()
+    .map((date) => ({ date, fare: serializeMedian(reportsByDate.get(date)).fare }));
+}
+
 function getRoute({ state, params: { id: routeId } }) {
   const route = serializeRouteWithRange(state, getRow(state.routes, routeId, 'route'));
   const eligibleReports = listEligibleReports(state, routeId);
@@ -54,10 +64,7 @@ function getRoute({ state, params: { id: routeId } }) {
       incidents: listActiveIncidents(state)
         .filter((incident) => listIncidentRouteIds(state, incident).includes(routeId))
         .map((incident) => serializeIncident(state, incident)),
-      fareTrend: calculateFareTrend(eligibleReports, Date.now()).map(({ date, farePesewas }) => ({
-        date,
-        fare: toCedis(farePesewas),
-      })),
+      fareTrend: serializeFareTrend(eligibleReports),
       vehicleFares: (hasEveryVehicle ? VEHICLES : []).map((vehicle) => ({
         vehicle,
         ...serializeMedian(listRows(sample, { vehicle })),
