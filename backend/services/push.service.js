@@ -7,7 +7,7 @@ import { clearPushTokens } from './push-token.service.js';
 
 export const ALERT_TTL_MS = 30 * MINUTE_MS;
 /** Bounds the memory and the duration of each query, however many alerts are due. */
-export const PUSH_BATCH_SIZE = 1000;
+export const PUSH_BATCH_SIZE = 300;
 
 /** Returns the pg-boss options that run a call in the scope's transaction. */
 export function getJobTransactionOptions({ sequelize, transaction }) {
