@@ -4,7 +4,7 @@ import { formatReportAge, joinCaption } from './format.js';
 import { formatFare } from './money.js';
 import { formatQueueWait, isQueueReportCurrent, QUEUE_LEVEL_TITLES } from './queues.js';
 import { findReverseRoute } from './routes.js';
-import { DAY_MS, getDayOfWeek, resolveClockTime } from './time.js';
+import { DAY_MS, DAYS_PER_WEEK, getDayOfWeek, resolveClockTime } from './time.js';
 
 /** The Android notification channel. */
 export const ALERT_CHANNEL_ID = 'alerts';
@@ -30,6 +30,10 @@ export function listCommuteTimes({ morningTime, afternoonTime }, dayCount, now) 
     ])
     .filter(({ dueAt }) => dueAt > now)
     .sort((left, right) => left.dueAt - right.dueAt);
+}
+
+export function findNextCommuteTime(user, now) {
+  return listCommuteTimes(user, DAYS_PER_WEEK, now)[0];
 }
 
 function describeFare({ currentFare, fareUpdatedAt, isOlderData, predatesFareChange }, dueAt) {

@@ -2,6 +2,7 @@ import { createSession } from '@trofare/backend/services/session.service.js';
 import { findOrCreateUser } from '@trofare/backend/services/user.service.js';
 import { createAuthSubject } from '@trofare/backend/utils/hashes.js';
 import { createFakeClock } from '@trofare/dev/fakes/clock.js';
+import { startMockPushRelay } from '@trofare/dev/fakes/push-relay.js';
 import { DEV_AUTH_SECRET, startDevServer } from '@trofare/dev/server.js';
 import { randomUUID } from 'node:crypto';
 
@@ -10,10 +11,24 @@ export const START_TIME = '2027-01-13T06:42:00Z';
 
 /** Starts the real server on `databaseUrl`, with a clock that stands at START_TIME. */
 export async function startTestServer({ databaseUrl, mediaDirectory }) {
-  const { port, context, stopServer } = await startDevServer({
-    environment: { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory },
+  const pushRelay = await startMockPushRelay();
+  const {
+    port,
+    context,
+    stopServer: stopApi,
+  } = await startDevServer({
+    environment: {
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY: mediaDirectory,
+      PUSH_RELAY_URL: pushRelay.url,
+    },
     clock: createFakeClock(START_TIME),
   });
+
+  async function stopServer() {
+    await stopApi();
+    await pushRelay.stopRelay();
+  }
 
   /** Resolves to the `{ token, userId }` of a signed-in user, who is created if `email` is new. */
   async function signInUser({ email = `${randomUUID()}@trofare.test`, ...attributes } = {}) {
@@ -34,5 +49,5 @@ export async function startTestServer({ databaseUrl, mediaDirectory }) {
     return response.status === 204 ? null : response.json();
   }
 
-  return { port, context, stopServer, signInUser, postJson };
+  return { port, context, pushRelay, stopServer, signInUser, postJson };
 }

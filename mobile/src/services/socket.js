@@ -87,5 +87,11 @@ export function createSocketClient({ apiUrl, store, queryClient, session }, crea
     };
   }
 
-  return { startSocket, subscribeToRooms };
+  /** Calls `handler(payload)` for each `eventName`. Returns the unsubscribe function. */
+  function onEvent(eventName, handler) {
+    socket.on(eventName, handler);
+    return () => socket.off(eventName, handler);
+  }
+
+  return { startSocket, subscribeToRooms, onEvent };
 }
