@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { MINUTE_MS } from '@trofare/common/time.js';
-import { getButton, getText } from '../support/actions.js';
+import { getButton, getText, openTab, pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 
 /** Opens the app as a Madina commuter, raises Madina's queue, and waits for the relay's push. */
@@ -45,4 +45,23 @@ test('a tap on a pushed spike opens its station', async ({ openApp, server }) =>
 
   await expect(page.getByRole('heading', { name: 'Madina', exact: true })).toBeVisible();
   await expect(getButton(page, 'Report queue')).toBeVisible();
+});
+
+test('the clock dial changes the morning time from 06:30 to 06:00', async ({ openApp, server }) => {
+  const session = await server.signInUser();
+  const page = await openApp({ session });
+  await openTab(page, 'Me');
+  await pressButton(page, /^Notifications/);
+  await pressButton(page, 'Morning, 06:30');
+
+  const dial = page.getByRole('slider', { name: 'Time' });
+  await dial.hover();
+  // The dial takes the touch, and its numbers take none.
+  for (const number of ['6', '00'])
+    await dial.getByText(number, { exact: true }).first().click({ force: true });
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => server.context.models.User.findByPk(session.userId, { raw: true }))
+    .toMatchObject({ morningTime: '06:00' });
 });

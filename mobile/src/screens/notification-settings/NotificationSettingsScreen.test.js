@@ -17,10 +17,13 @@ const SPIKE_SWITCH_NAME = /^Sudden queues/;
 describe('for a commuter who allows notifications', () => {
   let user;
 
-  async function changeMorningMinutes(minutesText) {
+  async function moveMorningTimeOneHourEarlier() {
     await pressButton('Morning, 06:30');
-    await pressButton('toggle keyboard');
-    await triggerEvent(() => fireEvent.changeText(screen.getByDisplayValue('30'), minutesText));
+    await triggerEvent(() =>
+      fireEvent(screen.getByLabelText('Time'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'decrementHour' },
+      }),
+    );
     await pressButton('Save');
   }
 
@@ -34,18 +37,18 @@ describe('for a commuter who allows notifications', () => {
   });
 
   it('saves a new morning time', async () => {
-    await changeMorningMinutes('00');
+    await moveMorningTimeOneHourEarlier();
 
-    expect(user.morningTime).toBe('06:00');
+    expect(user.morningTime).toBe('05:30');
   });
 
   it("moves Monday's local alert to the new time", async () => {
-    await changeMorningMinutes('00');
+    await moveMorningTimeOneHourEarlier();
 
     const mondayTimes = device.notifications.scheduledAlerts
       .map(({ dueAt }) => new Date(dueAt).toISOString())
       .filter((timestamp) => timestamp.startsWith('2027-01-18'));
-    expect(mondayTimes).toEqual(['2027-01-18T06:00:00.000Z', '2027-01-18T16:30:00.000Z']);
+    expect(mondayTimes).toEqual(['2027-01-18T05:30:00.000Z', '2027-01-18T16:30:00.000Z']);
   });
 
   it('saves the spike switch', async () => {
