@@ -3,13 +3,11 @@ import { formatFare } from '@trofare/common/money.js';
 import { QUEUE_LEVEL_TITLES } from '@trofare/common/queues.js';
 import { useSelector } from 'react-redux';
 import { useDialog } from '../hooks/useDialog';
+import { useItemTargetName } from '../hooks/useItemTargetName';
 import { useNow } from '../hooks/useNow';
-import { useRoutes } from '../hooks/useRoutes';
 import { useServices } from '../hooks/useServices';
-import { useStations } from '../hooks/useStations';
 import { selectIsOnline } from '../store/connection.slice';
 import { formatPastTime } from '../utils/dates';
-import { describeIncidentLocation } from '../utils/descriptions';
 import { describeError } from '../utils/error-messages';
 import { INCIDENT_APPEARANCES } from '../utils/labels';
 import { Badge } from './Badge';
@@ -25,13 +23,6 @@ const HEADING_BUILDERS = {
   incident: ({ type }) => INCIDENT_APPEARANCES[type],
   post: () => ({ icon: 'forum', label: 'Your post' }),
 };
-
-function useTargetName({ kind, body }) {
-  const { stations, stationsById } = useStations();
-  const { routesById } = useRoutes({ isCacheOnly: true });
-  if (kind === 'incident') return describeIncidentLocation(body, stations);
-  return routesById.get(body.routeId)?.label ?? stationsById.get(body.stationId)?.name;
-}
 
 function StatusBadge({ entry }) {
   const isOnline = useSelector(selectIsOnline);
@@ -50,7 +41,7 @@ export function OutboxEntryCard({ entry }) {
   const { outbox } = useServices();
   const { showConfirmation } = useDialog();
   const now = useNow();
-  const targetName = useTargetName(entry);
+  const targetName = useItemTargetName(entry.kind, entry.body);
   const { icon, tone, label } = HEADING_BUILDERS[entry.kind](entry.body);
   const text = entry.body.text ?? entry.body.note;
 

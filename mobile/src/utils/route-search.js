@@ -1,10 +1,5 @@
 import { searchStations, splitSearchWords } from '@trofare/common/station-search.js';
-
-/** Tells whether each of `queryWords` starts a word of the route's label. */
-function matchesLabel(route, queryWords) {
-  const labelWords = splitSearchWords(route.label);
-  return queryWords.every((queryWord) => labelWords.some((word) => word.startsWith(queryWord)));
-}
+import { filterByWords } from './word-search';
 
 /**
  * Returns the routes whose origin matches `query`, in the order of `stations` where matches are
@@ -22,7 +17,7 @@ export function searchRoutes({ routes, stations }, query) {
   const queryWords = splitSearchWords(query).filter((word) => word !== 'to');
   if (queryWords.length === 0) return originMatches;
 
-  const labelMatches = routes.filter((route) => matchesLabel(route, queryWords));
+  const labelMatches = filterByWords(routes, queryWords.join(' '), ({ label }) => label);
   const sameDirectionMatches = labelMatches.filter(({ label }) =>
     label.toLowerCase().startsWith(queryWords[0]),
   );

@@ -1,1 +1,35 @@
-export const ADMIN_FEATURE = {};
+import { DepartureFormScreen } from '../../screens/admin/departures/DepartureFormScreen';
+import { DepartureListScreen } from '../../screens/admin/departures/DepartureListScreen';
+import { FareChangeFormScreen } from '../../screens/admin/fare-changes/FareChangeFormScreen';
+import { FareChangeListScreen } from '../../screens/admin/fare-changes/FareChangeListScreen';
+import { AdminScreen } from '../../screens/admin/hub/AdminScreen';
+import { RailLineFormScreen } from '../../screens/admin/rail-lines/RailLineFormScreen';
+import { RailLineListScreen } from '../../screens/admin/rail-lines/RailLineListScreen';
+import { ReviewScreen } from '../../screens/admin/review/ReviewScreen';
+import { RouteFormScreen } from '../../screens/admin/routes/RouteFormScreen';
+import { RouteListScreen } from '../../screens/admin/routes/RouteListScreen';
+import { StationFormScreen } from '../../screens/admin/stations/StationFormScreen';
+import { StationListScreen } from '../../screens/admin/stations/StationListScreen';
+import { StationUsageScreen } from '../../screens/admin/stations/StationUsageScreen';
+import { SuspensionListScreen } from '../../screens/admin/suspensions/SuspensionListScreen';
+import { SuggestRouteSheet } from '../../screens/suggest-route/SuggestRouteSheet';
+
+export const ADMIN_FEATURE = {
+  adminScreens: {
+    Admin: AdminScreen,
+    AdminReview: ReviewScreen,
+    AdminSuspensions: SuspensionListScreen,
+    AdminStations: StationListScreen,
+    AdminStationForm: StationFormScreen,
+    AdminStationUsage: StationUsageScreen,
+    AdminRoutes: RouteListScreen,
+    AdminRouteForm: RouteFormScreen,
+    AdminRailLines: RailLineListScreen,
+    AdminRailLineForm: RailLineFormScreen,
+    AdminDepartures: DepartureListScreen,
+    AdminDepartureForm: DepartureFormScreen,
+    AdminFareChanges: FareChangeListScreen,
+    AdminFareChangeForm: FareChangeFormScreen,
+  },
+  sheets: { SuggestRoute: SuggestRouteSheet },
+};

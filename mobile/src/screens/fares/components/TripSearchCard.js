@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -8,7 +8,7 @@ import { StationPicker } from '../../../components/StationPicker';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useRouteSuggestion } from '../../../hooks/useRouteSuggestion';
-import { useStations } from '../../../hooks/useStations';
+import { useStationsOfKind } from '../../../hooks/useStationsOfKind';
 import { createStylesHook, radius, spacing } from '../../../styles/theme';
 import { joinSpokenLabel } from '../../../utils/descriptions';
 
@@ -34,10 +34,9 @@ function StationSlot({ prompt, station, onPress, onClear }) {
 
 export function TripSearchCard({ origin, dest, onChange }) {
   const styles = useStyles();
-  const { stations } = useStations();
+  const trotroStations = useStationsOfKind('trotro');
   const openSuggestion = useRouteSuggestion();
   const [openSlotName, setOpenSlotName] = useState(null);
-  const trotroStations = useMemo(() => stations.filter(({ kind }) => kind !== 'rail'), [stations]);
   const search = { origin, dest };
 
   function renderSlot(slotName) {
