@@ -113,6 +113,12 @@ test('admin timetable', async ({ hubPage: page }) => {
   await captureScreen(page, 'admin-departure-form');
 });
 
+test('admin new departure', async ({ hubPage: page }) => {
+  await pressButton(page, /^Departures/);
+  await pressButton(page, 'Add a departure');
+  await captureScreen(page, 'admin-departure-form-new');
+});
+
 test('admin fare changes', async ({ hubPage: page }) => {
   await pressButton(page, /^National fare changes/);
   await getButton(page, /^Delete the change/).waitFor();

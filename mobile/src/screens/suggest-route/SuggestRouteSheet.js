@@ -75,7 +75,6 @@ export function SuggestRouteSheet({ route: { params } }) {
         control={form.control}
         name="note"
         label="Where do the cars load? (optional)"
-        multiline
         characterLimit={MAX_NOTE_LENGTH}
       />
     </Sheet>

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { Row } from '../../../components/Layout';
-import { DAY_OPTIONS } from './service-days';
+import { DAY_OPTIONS, WEEKDAYS } from './service-days';
 
 export function DaysField({ control }) {
   const {
@@ -14,20 +14,26 @@ export function DaysField({ control }) {
     onChange(days.includes(day) ? days.filter((other) => other !== day) : [...days, day].sort());
   }
 
+  function renderDay({ day, name, abbreviation }) {
+    return (
+      <Chip
+        key={day}
+        role="checkbox"
+        label={abbreviation}
+        aria-label={name}
+        isFlexible
+        isSelected={days.includes(day)}
+        onPress={() => toggleDay(day)}
+      />
+    );
+  }
+
   return (
     <Field label="Runs on" errorMessage={error?.message}>
-      <Row gap="sm" isWrapped>
-        {DAY_OPTIONS.map(({ day, name, abbreviation }) => (
-          <Chip
-            key={day}
-            role="checkbox"
-            label={abbreviation}
-            aria-label={name}
-            isSelected={days.includes(day)}
-            onPress={() => toggleDay(day)}
-          />
-        ))}
+      <Row gap="xs" isWrapped>
+        {DAY_OPTIONS.slice(0, WEEKDAYS.length).map(renderDay)}
       </Row>
+      <Row gap="xs">{DAY_OPTIONS.slice(WEEKDAYS.length).map(renderDay)}</Row>
     </Field>
   );
 }

@@ -7,9 +7,9 @@ import { useRecordDeletion, useRecordSave } from '../hooks/useRecordWrites';
 import { DaysField } from './DaysField';
 import { DelayNotice } from './DelayNotice';
 import { DepartTimeField } from './DepartTimeField';
+import { WEEKDAYS } from './service-days';
 import { TripFields } from './TripFields';
 
-const WEEKDAYS = [1, 2, 3, 4, 5];
 const TRIP_FIELD_NAMES = ['lineId', 'fromStationId', 'toStationId', 'departTime'];
 
 function toFormValues(departure, stationsById) {

@@ -1,5 +1,7 @@
 import { DAYS_PER_WEEK } from '@trofare/common/time.js';
 
+export const WEEKDAYS = [1, 2, 3, 4, 5];
+
 /** In the order of a timetable. In a departure's `days`, 0 is Sunday. */
 export const DAY_OPTIONS = [
   { day: 1, name: 'Monday', abbreviation: 'Mon' },

@@ -107,7 +107,6 @@ export function RailLineFormScreen({ route: { params } }) {
           name="timetableSource"
           label="Timetable source (optional)"
           placeholder="Who published the times"
-          multiline
           maxLength={MAX_LABEL_LENGTH}
         />
         <DateField control={control} name="dateText" label="Timetable date (optional)" isOptional />
