@@ -23,7 +23,7 @@ export function usePosition() {
   const { device } = useServices();
   const permission = usePermission('location');
   const isGranted = permission.status === 'granted';
-  const { data, isFetching } = useQuery({
+  const { data, isFetching, refetch } = useQuery({
     ...DEVICE_QUERY_OPTIONS,
     queryKey: ['position'],
     queryFn: () => findPosition(device.location),
@@ -31,6 +31,7 @@ export function usePosition() {
     staleTime: MINUTE_MS,
   });
 
-  const position = isGranted && data && isInGhana(data) ? data : null;
-  return { position, isLocating: isFetching, permission };
+  const toPosition = (fix) => (isGranted && fix && isInGhana(fix) ? fix : null);
+  const refreshPosition = async () => toPosition((await refetch()).data);
+  return { position: toPosition(data), isLocating: isFetching, permission, refreshPosition };
 }

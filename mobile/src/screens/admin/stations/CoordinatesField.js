@@ -31,12 +31,13 @@ function describePosition(position, stations) {
 
 export function CoordinatesField({ form, name, stationId }) {
   const { showToast } = useToast();
-  const { position: devicePosition, isLocating, permission } = usePosition();
+  const { refreshPosition, isLocating, permission } = usePosition();
   const otherStations = useStations().stations.filter(({ id }) => id !== stationId);
   const { position } = parseCoordinates(useWatch({ control: form.control, name }));
   const isPermitted = permission.status === 'granted';
 
-  function fillDevicePosition() {
+  async function fillDevicePosition() {
+    const devicePosition = await refreshPosition();
     if (devicePosition) {
       form.setValue(name, formatCoordinates(devicePosition), {
         shouldDirty: true,

@@ -111,6 +111,15 @@ describe('a new station', () => {
     expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('5.6785, -0.1716');
   });
 
+  it('takes the position at the time of the press', async () => {
+    await openStationForm(undefined, NEAR_MADINA);
+    device.location.position = { lat: 5.8, lng: -0.12 };
+
+    await pressButton('Use my location');
+
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('5.8, -0.12');
+  });
+
   it('takes no device position outside Ghana', async () => {
     await openStationForm(undefined, { lat: 51.5, lng: -0.12 });
 
