@@ -2,7 +2,9 @@ import { useController } from 'react-hook-form';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { Row } from '../../../components/Layout';
-import { DAY_OPTIONS, WEEKDAYS } from './service-days';
+import { DAY_OPTIONS } from './service-days';
+
+const FIRST_ROW_DAY_COUNT = 4;
 
 export function DaysField({ control }) {
   const {
@@ -31,9 +33,9 @@ export function DaysField({ control }) {
   return (
     <Field label="Runs on" errorMessage={error?.message}>
       <Row gap="xs" isWrapped>
-        {DAY_OPTIONS.slice(0, WEEKDAYS.length).map(renderDay)}
+        {DAY_OPTIONS.slice(0, FIRST_ROW_DAY_COUNT).map(renderDay)}
       </Row>
-      <Row gap="xs">{DAY_OPTIONS.slice(WEEKDAYS.length).map(renderDay)}</Row>
+      <Row gap="xs">{DAY_OPTIONS.slice(FIRST_ROW_DAY_COUNT).map(renderDay)}</Row>
     </Field>
   );
 }
