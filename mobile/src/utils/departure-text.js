@@ -1,5 +1,6 @@
 import { DAY_MS, DAYS_PER_WEEK, formatClockTime, getDayStart } from '@trofare/common/time.js';
 import { formatDate } from './dates';
+import { getStationName } from './station-name';
 
 /** Names the Accra day of `departsAt`: null up to today, then "Tomorrow", then "Monday". */
 export function formatDepartureDay(departsAt, now) {
@@ -16,8 +17,9 @@ export function formatDepartureTime(departsAt, now) {
   return [formatDepartureDay(departsAt, now), formatClockTime(departsAt)].filter(Boolean).join(' ');
 }
 
-/** The app refreshes the timetable and the stations separately, so `stationsById` can lack an end. */
 export function getTerminalNames({ fromStationId, toStationId }, stationsById) {
-  const getName = (stationId) => stationsById.get(stationId)?.name ?? 'Unknown station';
-  return { fromName: getName(fromStationId), toName: getName(toStationId) };
+  return {
+    fromName: getStationName(stationsById, fromStationId),
+    toName: getStationName(stationsById, toStationId),
+  };
 }
