@@ -4,9 +4,9 @@ import { Screen } from '../../components/Screen';
 import { SignInPrompt } from '../../components/SignInPrompt';
 import { TopicCard } from '../../components/TopicCard';
 import { useDialog } from '../../hooks/useDialog';
+import { useLocalSignOut } from '../../hooks/useLocalSignOut';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
 import { deleteAccount } from '../../services/api/profile.api';
 import { selectUserEntries } from '../../store/outbox.slice';
 import { selectUserId } from '../../store/session.slice';
@@ -32,22 +32,22 @@ const TOPICS = [
 ];
 
 export function DeleteAccountScreen({ navigation }) {
-  const { http, store, session, outbox } = useServices();
+  const { http, store, outbox } = useServices();
   const { showConfirmation } = useDialog();
-  const { showToast } = useToast();
+  const signOutLocally = useLocalSignOut();
   const isSignedIn = useSelector(selectUserId) !== null;
 
   const { mutate: submitDeletion, isPending } = useOnlineMutation({
     async mutationFn() {
       const unsentEntries = selectUserEntries(store.getState());
       await deleteAccount(http);
-      await session.endSession();
       await Promise.all(unsentEntries.map(({ id }) => outbox.deleteEntry(id)));
     },
-    onSuccess() {
-      navigation.popTo('Tabs', { screen: 'Me' });
-      showToast({ title: 'Your account is deleted', message: 'Thank you for riding with us.' });
-    },
+    onSuccess: () =>
+      signOutLocally({
+        title: 'Your account is deleted',
+        message: 'Thank you for riding with us.',
+      }),
   });
 
   function confirmDeletion() {

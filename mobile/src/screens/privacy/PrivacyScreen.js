@@ -23,6 +23,7 @@ const TOPICS = [
     title: 'Your location',
     paragraphs: [
       'Your exact location never leaves your phone. If you report an incident where you are, the spot is rounded to about 100 metres before it is sent.',
+      'The app asks us for live updates on the routes and stations on your screen. We do not store which ones.',
       'Photos lose their location and camera details before we store them.',
     ],
   },
@@ -32,7 +33,7 @@ const TOPICS = [
     paragraphs: [
       'Your nickname, points history, commute and alert settings. Your reports, posts, photos, likes, confirmations, route suggestions, abuse reports and blocks. When you joined and signed in.',
       'If you allow notifications, we also keep an address for sending them to your phone. They travel through a delivery service and Apple or Google.',
-      'To stop abuse, we count requests for sign-in codes for about an hour under a scrambled form of your internet address. We keep nothing about guests who only read.',
+      'To stop abuse, we count requests for sign-in codes under a scrambled form of your internet address, and drop the count after about 2 hours. We keep nothing about guests who only read.',
     ],
   },
   {

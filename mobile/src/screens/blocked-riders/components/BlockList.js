@@ -16,6 +16,7 @@ import { patchQueryData } from '../../../services/cache-updates';
 import { getUserKey } from '../../../services/query-keys';
 import { spacing } from '../../../styles/theme';
 import { formatDate } from '../../../utils/dates';
+import { insertWordBreaks } from '../../../utils/display-names';
 
 function BlockRow({ block: { author, createdAt }, isUnblocking, onUnblock }) {
   const unblockButton = (
@@ -31,7 +32,7 @@ function BlockRow({ block: { author, createdAt }, isUnblocking, onUnblock }) {
     <Row style={styles.row}>
       <Avatar displayName={author.displayName} />
       <ValueRow isFlexible value={unblockButton}>
-        <Text variant="bodyStrong">{author.displayName}</Text>
+        <Text variant="bodyStrong">{insertWordBreaks(author.displayName)}</Text>
         <Caption>{`Since ${formatDate(createdAt)}`}</Caption>
       </ValueRow>
     </Row>

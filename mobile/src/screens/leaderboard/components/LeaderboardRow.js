@@ -4,12 +4,14 @@ import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useLargeText } from '../../../hooks/useLargeText';
+import { insertWordBreaks } from '../../../utils/display-names';
 import { LEVEL_APPEARANCES } from '../../../utils/labels';
 import { describeStanding } from '../entry-text';
 
 export function LeaderboardRow({ entry, isOwn }) {
   const isLargeText = useLargeText();
   const { rank, displayName, level, points } = entry;
+  const nameText = insertWordBreaks(displayName);
 
   return (
     <ListRow
@@ -21,7 +23,7 @@ export function LeaderboardRow({ entry, isOwn }) {
           {!isLargeText && <Avatar displayName={displayName} />}
         </Row>
       }
-      title={isOwn ? `${displayName} (you)` : displayName}
+      title={isOwn ? `${nameText} (you)` : nameText}
       subtitle={LEVEL_APPEARANCES[level].label}
       value={<Text variant="numberSmall">{points}</Text>}
       spokenValue={describeStanding(entry)}

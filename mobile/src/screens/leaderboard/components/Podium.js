@@ -6,6 +6,7 @@ import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { createStylesHook, radius, spacing } from '../../../styles/theme';
 import { joinSpokenLabel } from '../../../utils/descriptions';
+import { insertWordBreaks } from '../../../utils/display-names';
 import { describeStanding } from '../entry-text';
 
 // From left to right: the second entry, the first and the third.
@@ -41,7 +42,7 @@ function OccupiedSlot({ entry }) {
         </Text>
       </View>
       <Text variant="captionStrong" color="onHeader" align="center">
-        {displayName}
+        {insertWordBreaks(displayName)}
       </Text>
       <Text variant="caption" color="onHeaderSecondary" align="center">
         {formatCount(points, 'point')}

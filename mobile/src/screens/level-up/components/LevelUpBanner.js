@@ -23,7 +23,7 @@ export function LevelUpBanner({ level }) {
   useEffect(() => () => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
-    <Animated.View style={[styles.banner, { top }, entranceStyle]}>
+    <Animated.View accessible role="status" style={[styles.banner, { top }, entranceStyle]}>
       <ConfettiRing>
         <View style={styles.medal}>
           <Icon name={icon} size={30} color="gold" />
@@ -31,7 +31,7 @@ export function LevelUpBanner({ level }) {
       </ConfettiRing>
       <Column isFlexible>
         <Text variant="label" tone="accent">
-          Ayekoo! New level
+          Ayekoo!
         </Text>
         <Text variant="heading" tone="accent">
           {title}
@@ -45,13 +45,13 @@ const useStyles = createStylesHook((colors) => ({
   banner: {
     ...shadows.floating,
     position: 'absolute',
-    insetInline: spacing.lg,
+    insetInline: spacing.sm,
     pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
-    borderRadius: radius.sheet,
+    borderRadius: radius.card,
     backgroundColor: colors.gold,
   },
   medal: {

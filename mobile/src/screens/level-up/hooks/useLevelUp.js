@@ -1,3 +1,4 @@
+import { hashKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../../hooks/useServices';
@@ -7,25 +8,25 @@ import { selectUserId } from '../../../store/session.slice';
 const CELEBRATION_DURATION_MS = 3500;
 
 function hasLevelRisen(previousUser, user) {
-  if (!previousUser || !user) return false;
+  if (!previousUser) return false;
   return user.level !== previousUser.level && user.points > previousUser.points;
 }
 
 /** Calls `handleLevelUp(level)` when the cached profile's level rises. Returns the unsubscribe function. */
 function observeLevel(queryClient, userId, handleLevelUp) {
-  const getProfileState = () => queryClient.getQueryState(getProfileKey(userId)) ?? {};
-  const startTime = Date.now();
-  let previousState = getProfileState();
+  const profileKey = getProfileKey(userId);
+  let previousUser = queryClient.getQueryData(profileKey);
+  let hasFetched = false;
 
-  return queryClient.getQueryCache().subscribe(() => {
-    const state = getProfileState();
-    // The first refresh after launch brings levels that were reached earlier or on another phone.
-    const isFirstRefresh =
-      previousState.dataUpdatedAt < startTime && state.dataUpdatedAt >= startTime;
-    if (!isFirstRefresh && hasLevelRisen(previousState.data, state.data)) {
-      handleLevelUp(state.data.level);
-    }
-    previousState = state;
+  return queryClient.getQueryCache().subscribe(({ query, action }) => {
+    if (action?.type !== 'success' || query.queryHash !== hashKey(profileKey)) return;
+
+    // The first fetch brings levels that were reached before launch or on another phone. `manual`
+    // marks a profile that came with the reply to a write instead.
+    const isFirstFetch = !action.manual && !hasFetched;
+    if (isFirstFetch) hasFetched = true;
+    else if (hasLevelRisen(previousUser, action.data)) handleLevelUp(action.data.level);
+    previousUser = action.data;
   });
 }
 

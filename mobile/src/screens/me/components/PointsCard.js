@@ -42,7 +42,7 @@ export function PointsCard({ user, updatedAt }) {
         gap="sm"
       >
         <Row isSpread>
-          <Row gap="xs" style={styles.total}>
+          <Row gap="sm" style={styles.total}>
             <Text variant="numberLarge">{user.points}</Text>
             <Text variant="label" color="textSecondary">
               {user.points === 1 ? 'point' : 'points'}
@@ -58,9 +58,7 @@ export function PointsCard({ user, updatedAt }) {
           <Text variant="captionStrong">{progressText}</Text>
         </Row>
       </Column>
-      {user.points === 0 && (
-        <Text>{`Report the next fare you pay to earn ${POINTS_BY_KIND.fare} points.`}</Text>
-      )}
+      {user.points === 0 && <Text>{`Report a fare to earn ${POINTS_BY_KIND.fare} points.`}</Text>}
     </Card>
   );
 }

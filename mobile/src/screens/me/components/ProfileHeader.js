@@ -7,11 +7,10 @@ import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useLargeText } from '../../../hooks/useLargeText';
 import { createStylesHook, radius, spacing } from '../../../styles/theme';
+import { insertWordBreaks, isLongName } from '../../../utils/display-names';
 import { LEVEL_APPEARANCES } from '../../../utils/labels';
 
 const AVATAR_SIZE = 64;
-// A longer nickname would break inside a word at the heading size.
-const MAX_HEADING_NAME_LENGTH = 12;
 
 export function ProfileHeader({ user: { displayName, level } }) {
   const styles = useStyles();
@@ -30,10 +29,10 @@ export function ProfileHeader({ user: { displayName, level } }) {
       <Column isFlexible gap="xs">
         <Text
           role="heading"
-          variant={displayName.length > MAX_HEADING_NAME_LENGTH ? 'section' : 'heading'}
+          variant={isLongName(displayName) ? 'section' : 'heading'}
           color="onHeader"
         >
-          {displayName}
+          {insertWordBreaks(displayName)}
         </Text>
         <Row accessible aria-label={`Level: ${LEVEL_APPEARANCES[level].label}`}>
           <Badge tone="accent" {...LEVEL_APPEARANCES[level]} />

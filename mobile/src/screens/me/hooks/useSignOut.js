@@ -1,21 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 import { useDialog } from '../../../hooks/useDialog';
+import { useLocalSignOut } from '../../../hooks/useLocalSignOut';
 import { useServices } from '../../../hooks/useServices';
-import { useToast } from '../../../hooks/useToast';
 import { revokeSession } from '../../../services/api/auth.api';
 import { selectUserEntries } from '../../../store/outbox.slice';
 
 export function useSignOut() {
-  const { http, session } = useServices();
+  const { http } = useServices();
   const { showConfirmation } = useDialog();
-  const { showToast } = useToast();
+  const signOutLocally = useLocalSignOut();
   const unsentCount = useSelector(selectUserEntries).length;
-
-  async function endLocalSession() {
-    await session.endSession();
-    showToast({ title: 'You are signed out' });
-  }
+  const finishSignOut = () => signOutLocally({ title: 'You are signed out' });
 
   /** A shared phone must be able to sign out with no signal, although the server keeps the session. */
   function offerLocalSignOut(error) {
@@ -28,13 +24,13 @@ export function useSignOut() {
       confirmLabel: 'Sign out on this phone',
       cancelLabel: 'Stay signed in',
       isDestructive: true,
-      onConfirm: endLocalSession,
+      onConfirm: finishSignOut,
     });
   }
 
   const { mutate: signOutUser, isPending: isSigningOut } = useMutation({
     mutationFn: () => revokeSession(http),
-    onSuccess: endLocalSession,
+    onSuccess: finishSignOut,
     onError: offerLocalSignOut,
   });
 
@@ -44,7 +40,7 @@ export function useSignOut() {
       return;
     }
     showConfirmation({
-      title: `${unsentCount} not sent yet`,
+      title: `Sign out with ${unsentCount} not sent?`,
       message:
         'Reports and posts that are waiting stay on this phone. They are not sent until you sign in here again.',
       confirmLabel: 'Sign out anyway',
