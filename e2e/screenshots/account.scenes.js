@@ -177,14 +177,20 @@ test('privacy and account', async ({ openApp, server }) => {
   await pressButton(page, /^Privacy and account/);
   await captureScreen(page, 'account');
 
-  await pressButton(page, /^Delete account/);
-  await captureScreen(page, 'delete-account');
-
-  await pressButton(page, 'Back');
   await pressButton(page, /^Blocked riders/);
   await captureScreen(page, 'blocked-riders');
 
   await pressButton(page, `Unblock ${LONG_NICKNAME}`);
   await getText(page, 'Nobody is blocked').waitFor();
   await captureScreen(page, 'blocked-riders-empty');
+
+  await pressButton(page, 'Back');
+  await page.clock.fastForward('00:05');
+  await pressButton(page, /^Delete account/);
+  await captureScreen(page, 'delete-account');
+
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete for good');
+  await getText(page, 'You are riding as a guest').waitFor();
+  await captureScreen(page, 'delete-account-done');
 });
