@@ -41,20 +41,12 @@ export async function updateItem(http, kind, { id, ...body }) {
   return { item: data[ITEM_ENDPOINTS[kind].replyField], user: data.user };
 }
 
-async function deleteItemIfStored(http, kind, id) {
-  try {
-    await deleteItem(http, kind, id);
-  } catch (error) {
-    if (error.status !== 404) throw error;
-  }
-}
-
 /**
  * Deletes the earlier attempts in `replacedIds`, then creates the item. Resolves to
  * `{ item, award, user }`. A post has only `item`, and an edit has no `award`.
  */
 export async function createItem(http, kind, { replacedIds = [], ...body }) {
-  for (const replacedId of replacedIds) await deleteItemIfStored(http, kind, replacedId);
+  for (const replacedId of replacedIds) await deleteItem(http, kind, replacedId);
 
   const { path, replyField } = ITEM_ENDPOINTS[kind];
   const { data, status } = await http.post(path, body);
@@ -66,8 +58,13 @@ export async function createItem(http, kind, { replacedIds = [], ...body }) {
   return isOutdated ? updateItem(http, kind, body) : { item, award: data.award, user: data.user };
 }
 
+/** Also resolves when the server no longer has the item, as on a retry after a lost reply. */
 export async function deleteItem(http, kind, id) {
-  await http.delete(getItemPath(kind, id));
+  try {
+    await http.delete(getItemPath(kind, id));
+  } catch (error) {
+    if (error.status !== 404) throw error;
+  }
 }
 
 export async function flagItem(http, kind, id) {
