@@ -48,6 +48,11 @@ test('feed', async ({ openApp, commuterSession }) => {
 
   await scrollToText(page, 'No older posts');
   await captureScreen(page, 'feed-end');
+
+  await writePost(page, 'The road to Circle is clear.');
+  await pressButton(page, 'Post');
+  await getText(page, /you · just now$/).waitFor();
+  await captureScreen(page, 'feed-posted');
 });
 
 test('feed loading', async ({ openApp }) => {

@@ -10,6 +10,7 @@ import { useScreenForm } from '../../hooks/useScreenForm';
 import { PhotoField } from './components/PhotoField';
 import { TagField } from './components/TagField';
 import { UploadProgress } from './components/UploadProgress';
+import { usePhotoPicker } from './hooks/usePhotoPicker';
 import { usePhotoUpload } from './hooks/usePhotoUpload';
 import { usePostSubmission } from './hooks/usePostSubmission';
 
@@ -26,6 +27,8 @@ export function ComposeScreen({ navigation, route }) {
     saveValues: usePostSubmission(post?.id, photoUpload),
   });
 
+  const photoPicker = usePhotoPicker(form);
+
   // The draft counts as a change, so leaving the screen asks before it is discarded.
   useEffect(() => {
     if (draft) form.reset(draft, { keepDefaultValues: true });
@@ -39,7 +42,11 @@ export function ComposeScreen({ navigation, route }) {
   const footer = photoUpload.isUploading ? (
     <UploadProgress progress={photoUpload.progress} onStop={photoUpload.abortUpload} />
   ) : (
-    <Button label={post ? 'Save changes' : 'Post'} isLoading={isSubmitting} onPress={submitForm} />
+    <Button
+      label={post ? 'Save changes' : 'Post'}
+      isLoading={isSubmitting || photoPicker.isPicking}
+      onPress={submitForm}
+    />
   );
 
   return (
@@ -63,7 +70,13 @@ export function ComposeScreen({ navigation, route }) {
             multiline
           />
           {post?.photoKey ? <PostPhoto post={post} /> : null}
-          {!post && <PhotoField form={form} isDisabled={isSubmitting} />}
+          {!post && (
+            <PhotoField
+              control={form.control}
+              photoPicker={photoPicker}
+              isDisabled={isSubmitting}
+            />
+          )}
           <TagField control={form.control} isDisabled={isSubmitting} />
         </Column>
       </Card>

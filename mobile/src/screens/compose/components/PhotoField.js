@@ -11,7 +11,6 @@ import { calculateFrameRatio } from '../../../components/PostPhoto';
 import { Caption } from '../../../components/Text';
 import { selectIsOnline } from '../../../store/connection.slice';
 import { createStylesHook, radius, spacing } from '../../../styles/theme';
-import { usePhotoPicker } from '../hooks/usePhotoPicker';
 import { OptionTile } from './OptionTile';
 
 /** Uncropped, so that the user sees all that the post will publish. */
@@ -50,11 +49,10 @@ function PhotoPreview({ photo, isDisabled, onRemove }) {
   );
 }
 
-export function PhotoField({ form, isDisabled }) {
+export function PhotoField({ control, photoPicker, isDisabled }) {
   const styles = useStyles();
-  const { value: photo, onChange } = useController({ control: form.control, name: 'photo' }).field;
-  const { isPicking, isCameraDenied, openCamera, openGallery, openCameraSettings } =
-    usePhotoPicker(form);
+  const { value: photo, onChange } = useController({ control, name: 'photo' }).field;
+  const { isPicking, isCameraDenied, openCamera, openGallery, openCameraSettings } = photoPicker;
 
   function renderContent() {
     if (photo) {
@@ -81,8 +79,8 @@ export function PhotoField({ form, isDisabled }) {
       {isCameraDenied && (
         <Notice
           icon="camera-off-outline"
-          title="The camera is not allowed"
-          message="Allow it in your phone's settings, or choose from the gallery."
+          title="Camera is off"
+          message="Allow it in Settings, or use the gallery."
           action={{ label: 'Settings', onPress: openCameraSettings }}
         />
       )}
