@@ -1,7 +1,8 @@
+import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
 import { formatReportAge } from '@trofare/common/format.js';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
@@ -40,7 +41,13 @@ export function PhotoScreen({ navigation, route }) {
           <ActivityIndicator aria-label="Loading the full photo" color={colors.white} />
         )}
       </Row>
-      <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.photoFrame}>
+      <ReactNativeZoomableView
+        minZoom={1}
+        maxZoom={MAX_ZOOM_SCALE}
+        zoomStep={MAX_ZOOM_SCALE - 1}
+        visualTouchFeedbackEnabled={false}
+        disablePanOnInitialZoom
+      >
         <Image source={thumbnailSource} contentFit="contain" style={StyleSheet.absoluteFill} />
         {loadStatus !== 'failed' && (
           <Image
@@ -54,7 +61,7 @@ export function PhotoScreen({ navigation, route }) {
             style={StyleSheet.absoluteFill}
           />
         )}
-      </ScrollView>
+      </ReactNativeZoomableView>
       <Column gap="md" style={styles.bottomBar}>
         {loadStatus === 'failed' && (
           <Notice
