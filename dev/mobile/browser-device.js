@@ -31,7 +31,10 @@ export function addBrowserFakes(device) {
   const notificationPermission = new URL(window.location.href).searchParams.get('notifications');
   return {
     ...device,
-    ...createFakeAlertServices({ permission: notificationPermission ?? undefined }),
+    ...createFakeAlertServices({
+      permission: notificationPermission ?? undefined,
+      log: console.log,
+    }),
     photos: createBrowserPhotoService(),
     secureStorage: device.storage,
   };
