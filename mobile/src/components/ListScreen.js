@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRooms } from '../hooks/useRooms';
 import { spacing } from '../styles/theme';
 import { Column } from './Layout';
+import { RecycledList } from './RecycledList';
 import { ScreenFrame } from './ScreenFrame';
 
 /**
@@ -32,7 +32,7 @@ export function ListScreen({
     <ScreenFrame
       {...frameProps}
       renderScrollView={(header, scrollProps) => (
-        <FlashList
+        <RecycledList
           {...scrollProps}
           data={items}
           keyExtractor={({ id }) => id}

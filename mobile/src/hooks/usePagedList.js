@@ -64,9 +64,6 @@ export function usePagedList({ queryKey, fetchPage }) {
       onViewableItemsChanged: handleViewableItemsChanged,
       // New items show at once at the top, and do not move the one being read further down.
       maintainVisibleContentPosition: { disabled: isAtTop },
-      // A pooled row can keep an index past the end of a list that shrinks, and FlashList then throws:
-      // https://github.com/Shopify/flash-list/issues/2440
-      maxItemsInRecyclePool: 0,
     },
     footerProps: {
       hasNextPage: Boolean(nextCursor),
