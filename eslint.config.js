@@ -51,12 +51,12 @@ const layerZones = [
     'Models and gateways are the lowest server layer.',
   ),
   forbidImports(
-    ['mobile/src/screens', 'mobile/src/components', 'mobile/src/hooks'],
+    ['mobile/src/screens', 'mobile/src/observers', 'mobile/src/components', 'mobile/src/hooks'],
     'mobile/src/navigation',
     'Navigation imports screens, never the reverse.',
   ),
   forbidImports(
-    ['mobile/src/components', 'mobile/src/hooks', 'mobile/src/utils'],
+    ['mobile/src/observers', 'mobile/src/components', 'mobile/src/hooks', 'mobile/src/utils'],
     'mobile/src/screens',
     'Shared code does not depend on a screen.',
   ),

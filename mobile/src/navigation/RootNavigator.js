@@ -16,7 +16,8 @@ import { createProfileQuery } from '../services/api/profile.api';
 import { selectPreferences } from '../store/preferences.slice';
 import { selectIsSessionExpired, selectUserId } from '../store/session.slice';
 import { useTheme } from '../styles/theme';
-import { listFeatureEntries } from './features';
+import { ADMIN_SCREENS } from './admin-screens';
+import { SCREENS, SHEETS } from './screens';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -35,8 +36,8 @@ function renderScreenLayout({ children }) {
   );
 }
 
-function renderScreens(groupName) {
-  return listFeatureEntries(groupName).map(([name, component]) => (
+function renderScreens(componentsByName) {
+  return Object.entries(componentsByName).map(([name, component]) => (
     <Stack.Screen key={name} name={name} component={component} />
   ));
 }
@@ -78,9 +79,9 @@ export function RootNavigator() {
             <Stack.Screen name="Permissions" component={PermissionsScreen} />
           </>
         )}
-        {renderScreens('screens')}
-        {isAdmin && renderScreens('adminScreens')}
-        <Stack.Group screenOptions={SHEET_OPTIONS}>{renderScreens('sheets')}</Stack.Group>
+        {renderScreens(SCREENS)}
+        {isAdmin && renderScreens(ADMIN_SCREENS)}
+        <Stack.Group screenOptions={SHEET_OPTIONS}>{renderScreens(SHEETS)}</Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,5 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { listFeatureEntries } from './features';
+import { Observers } from '../observers/Observers';
+import { FaresScreen } from '../screens/fares/FaresScreen';
+import { FeedScreen } from '../screens/feed/FeedScreen';
+import { MeScreen } from '../screens/me/MeScreen';
+import { QueuesScreen } from '../screens/queues/QueuesScreen';
+import { TrainsScreen } from '../screens/trains/TrainsScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -11,13 +16,13 @@ export function TabNavigator() {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}
       >
-        {listFeatureEntries('tabs').map(([name, component]) => (
-          <Tab.Screen key={name} name={name} component={component} />
-        ))}
+        <Tab.Screen name="Fares" component={FaresScreen} />
+        <Tab.Screen name="Queues" component={QueuesScreen} />
+        <Tab.Screen name="Trains" component={TrainsScreen} />
+        <Tab.Screen name="Feed" component={FeedScreen} />
+        <Tab.Screen name="Me" component={MeScreen} />
       </Tab.Navigator>
-      {listFeatureEntries('observers').map(([name, Observer]) => (
-        <Observer key={name} />
-      ))}
+      <Observers />
     </>
   );
 }

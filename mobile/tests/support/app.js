@@ -76,7 +76,10 @@ export async function restartApp(runWhileStopped) {
   await advanceTime(CACHE_WRITE_DELAY_MS);
   screen.unmount();
   await settleApp();
+  // Clearing the timers also rewinds the fake clock.
+  const stoppedAt = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(stoppedAt);
   await runWhileStopped?.();
   await launchApp();
 }

@@ -16,7 +16,8 @@ jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
   setItemAsync: jest.fn(),
 }));
-jest.mock('./alerts', () => ({}));
+jest.mock('./background-refresh', () => ({}));
+jest.mock('./notifications', () => ({}));
 jest.mock('./photos', () => ({}));
 
 const device = createDeviceServices('https://api.trofare.test');

@@ -68,9 +68,7 @@ export function createPhotoService({ getFileSize, createFormPart }) {
   };
 }
 
-export const photoServices = {
-  photos: createPhotoService({
-    getFileSize: async (uri) => new File(uri).size,
-    createFormPart: async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
-  }),
-};
+export const photos = createPhotoService({
+  getFileSize: async (uri) => new File(uri).size,
+  createFormPart: async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
+});

@@ -2,7 +2,7 @@ import { MAX_PHOTO_BYTES } from '@trofare/common/limits.js';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { photoServices } from './photos';
+import { photos } from './photos';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -11,7 +11,6 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-image-picker');
 
-const { photos } = photoServices;
 const PICKER_RESULT = { canceled: false, assets: [{ uri: 'file:///original.heic' }] };
 
 /** Mocks an image of `size` whose saved file is named after its quality. Returns its context. */

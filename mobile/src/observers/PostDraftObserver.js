@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import { useServices } from '../../hooks/useServices';
-import { deletePostDraft, loadPostDraft } from '../../services/post-draft';
-import { selectUserId } from '../../store/session.slice';
+import { useServices } from '../hooks/useServices';
+import { deletePostDraft, loadPostDraft } from '../services/post-draft';
+import { selectUserId } from '../store/session.slice';
 
 /** Resolves to the user's draft with the photo that the picker returned meanwhile, or to null. */
 async function recoverDraft({ storage, photos }, userId) {
@@ -17,7 +17,7 @@ async function recoverDraft({ storage, photos }, userId) {
 }
 
 /** Reopens Compose after the system killed the app behind the camera, the gallery or Settings. */
-export function DraftRestorer() {
+export function PostDraftObserver() {
   const navigation = useNavigation();
   const { device } = useServices();
   const userId = useSelector(selectUserId);

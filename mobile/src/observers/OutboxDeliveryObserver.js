@@ -4,7 +4,7 @@ import { useToast } from '../hooks/useToast';
 import { describeWriteResult } from '../utils/write-messages';
 
 /** Announces each pending write, with its points, when the server accepts it. */
-export function OutboxDeliveryToast() {
+export function OutboxDeliveryObserver() {
   const { outbox } = useServices();
   const { showToast } = useToast();
 
