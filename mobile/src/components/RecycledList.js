@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, use, useRef } from 'react';
+import { createContext, use, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
 const ListRefContext = createContext(null);
@@ -19,8 +19,10 @@ function ListCell({ index, onLayout, ...props }) {
  * (https://github.com/Shopify/flash-list/issues/2440) or reports its layout late
  * (https://github.com/Shopify/flash-list/issues/2291).
  */
-export function RecycledList(props) {
+export function RecycledList({ ref, ...props }) {
   const listRef = useRef(null);
+  useImperativeHandle(ref, () => listRef.current);
+
   return (
     <ListRefContext value={listRef}>
       <FlashList
