@@ -68,7 +68,7 @@ export function createHttpServer(context, validateReply) {
       if (transportFailure) throw createTransportError(transportFailure, config);
 
       const fault = consumeFault(request);
-      if (fault.isStalled) return new Promise(() => {});
+      if (fault.resumePromise) await fault.resumePromise;
 
       const reply = createReply(request, fault);
       if (fault.isReplyDropped) throw createTransportError('timeout', config);
@@ -90,9 +90,14 @@ export function createHttpServer(context, validateReply) {
       pendingFaults.push({ operation, isReplyDropped: true });
     },
 
-    /** The next matching request is not applied and never settles. */
+    /** The next matching request is not applied until the returned function is called. */
     stallNextRequest(operation) {
-      pendingFaults.push({ operation, isStalled: true });
+      let resumeRequest;
+      const resumePromise = new Promise((resolve) => {
+        resumeRequest = resolve;
+      });
+      pendingFaults.push({ operation, resumePromise });
+      return resumeRequest;
     },
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useDialog } from './useDialog';
@@ -17,9 +17,10 @@ export function useScreenForm({ defaultValues, saveValues, getFieldError }) {
   const form = useForm({ defaultValues });
   const [isSaved, setIsSaved] = useState(false);
   const [errorToast, setErrorToast] = useState(null);
+  const submissionRef = useRef(null);
   const { isDirty, isSubmitting } = form.formState;
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) => {
+  usePreventRemove((isDirty || isSubmitting) && !isSaved, ({ data }) => {
     if (isSubmitting) return;
 
     showConfirmation({
@@ -32,7 +33,7 @@ export function useScreenForm({ defaultValues, saveValues, getFieldError }) {
     });
   });
 
-  // Closing waits for the render in which usePreventRemove has let go.
+  // Closing waits for the render in which usePreventRemove is disabled.
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
@@ -53,8 +54,14 @@ export function useScreenForm({ defaultValues, saveValues, getFieldError }) {
     }
   }
 
+  // The keyboard's return key stays enabled during a submission, and a second tap can precede a render.
   function submitForm() {
-    return form.handleSubmit(submitValues)();
+    submissionRef.current ??= form
+      .handleSubmit(submitValues)()
+      .finally(() => {
+        submissionRef.current = null;
+      });
+    return submissionRef.current;
   }
 
   return {

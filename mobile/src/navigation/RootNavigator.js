@@ -18,6 +18,7 @@ import { selectIsSessionExpired, selectUserId } from '../store/session.slice';
 import { useTheme } from '../styles/theme';
 import { ADMIN_SCREENS } from './admin-screens';
 import { SCREENS, SHEETS } from './screens';
+import { createRouterOverrides } from './stack-router';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -70,7 +71,11 @@ export function RootNavigator() {
       theme={navigationTheme}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+        UNSTABLE_router={createRouterOverrides}
+      >
         {isOnboarded ? (
           <Stack.Screen name="Tabs" component={TabNavigator} />
         ) : (
