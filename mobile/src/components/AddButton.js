@@ -7,11 +7,8 @@ const BUTTON_SIZE = 56;
 /** The space that a list leaves under its last row, so that the button never covers that row. */
 export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + spacing.lg;
 
-/**
- * The floating "+". Render it after the screen, as its sibling. A screen without the tab bar passes
- * the safe area's `bottomInset`.
- */
-export function AddButton({ label, bottomInset = 0, onPress }) {
+/** The floating "+", drawn above the safe area's `bottomInset`. */
+export function AddButton({ label, bottomInset, onPress }) {
   const styles = useStyles();
   return (
     <Touchable

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { DialogContext } from '../hooks/useDialog';
 import { Button } from './Button';
@@ -72,15 +73,18 @@ export function DialogProvider({ children }) {
     runAction?.();
   }
 
-  useEffect(() => {
-    if (!dialog) return undefined;
+  // Back belongs to any screen that opens over this one.
+  useFocusEffect(
+    useCallback(() => {
+      if (!dialog) return undefined;
 
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setDialog(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [dialog]);
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setDialog(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [dialog]),
+  );
 
   return (
     <DialogContext value={dialogActions}>

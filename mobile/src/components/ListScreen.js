@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRooms } from '../hooks/useRooms';
 import { spacing } from '../styles/theme';
@@ -24,6 +24,12 @@ export function ListScreen({
   const visibleItems = visibleIndexes.map((index) => items[index]).filter(Boolean);
   useRooms(getItemRoom ? visibleItems.map(getItemRoom) : []);
 
+  // Scrolling changes `visibleIndexes`, and a new function would render every row again.
+  const renderRow = useCallback(
+    ({ item }) => <View style={styles.item}>{renderItem(item)}</View>,
+    [renderItem],
+  );
+
   function handleViewableItemsChanged({ viewableItems }) {
     if (getItemRoom) setVisibleIndexes(viewableItems.map(({ index }) => index));
   }
@@ -36,7 +42,7 @@ export function ListScreen({
           {...scrollProps}
           data={items}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+          renderItem={renderRow}
           onViewableItemsChanged={handleViewableItemsChanged}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={

@@ -14,7 +14,6 @@ import { getPostListsKey } from '../services/post-cache';
 import { selectIsOnline } from '../store/connection.slice';
 import { selectUserId } from '../store/session.slice';
 import { describeLastUpdate } from '../utils/descriptions';
-import { ADD_BUTTON_CLEARANCE, AddButton } from './AddButton';
 import { ConnectionNotice } from './ConnectionNotice';
 import { ListScreen } from './ListScreen';
 import { OutboxEntryCard } from './OutboxEntryCard';
@@ -41,11 +40,8 @@ function LastUpdateCaption({ query, now }) {
   return <Caption color="onHeaderSecondary">{describeLastUpdate(query, now)}</Caption>;
 }
 
-/**
- * A screen of the post list `listName`, under the user's unsent posts. It takes ScreenFrame's props.
- * A screen without the tab bar passes the safe area's `bottomInset`.
- */
-export function PostListScreen({ listName, emptyState, bottomInset = 0, ...frameProps }) {
+/** A screen of the post list `listName`, under the user's unsent posts. It takes ScreenFrame's props. */
+export function PostListScreen({ listName, emptyState, ...frameProps }) {
   const navigation = useNavigation();
   const { http } = useServices();
   const now = useNow();
@@ -72,42 +68,35 @@ export function PostListScreen({ listName, emptyState, bottomInset = 0, ...frame
   }
 
   return (
-    <>
-      <ListScreen
-        {...frameProps}
-        isRefreshable
-        titleAccessory={<LastUpdateCaption query={postsQuery} now={now} />}
-        items={posts}
-        renderItem={(post) => (
-          <PostCard
-            post={applyPendingLike(post)}
-            tag={findTag(post)}
-            now={now}
-            onToggleLike={toggleLike}
-            onOpenMenu={openPostMenu}
-          />
-        )}
-        listFooter={posts.length > 0 && <PagedListFooter pluralNoun="posts" {...footerProps} />}
-        listProps={{
-          ...listProps,
-          ref: listRef,
-          testID: 'post-list',
-          getItemType: ({ photoKey }) => (photoKey ? 'photo' : 'text'),
-          contentContainerStyle: { paddingBottom: ADD_BUTTON_CLEARANCE + bottomInset },
-        }}
-      >
-        <ConnectionNotice query={postsQuery} />
-        {entries.map((entry) => (
-          <OutboxEntryCard key={entry.id} entry={entry} />
-        ))}
-        {!postsQuery.data && <QueryPlaceholder query={postsQuery} skeleton={<PostSkeleton />} />}
-        {postsQuery.data && posts.length + entries.length === 0 && emptyState}
-      </ListScreen>
-      <AddButton
-        label="Write a post"
-        bottomInset={bottomInset}
-        onPress={() => runSignedIn('write a post', openCompose)}
-      />
-    </>
+    <ListScreen
+      {...frameProps}
+      isRefreshable
+      titleAccessory={<LastUpdateCaption query={postsQuery} now={now} />}
+      addAction={{ label: 'Write a post', onPress: () => runSignedIn('write a post', openCompose) }}
+      items={posts}
+      renderItem={(post) => (
+        <PostCard
+          post={applyPendingLike(post)}
+          tag={findTag(post)}
+          now={now}
+          onToggleLike={toggleLike}
+          onOpenMenu={openPostMenu}
+        />
+      )}
+      listFooter={posts.length > 0 && <PagedListFooter pluralNoun="posts" {...footerProps} />}
+      listProps={{
+        ...listProps,
+        ref: listRef,
+        testID: 'post-list',
+        getItemType: ({ photoKey }) => (photoKey ? 'photo' : 'text'),
+      }}
+    >
+      <ConnectionNotice query={postsQuery} />
+      {entries.map((entry) => (
+        <OutboxEntryCard key={entry.id} entry={entry} />
+      ))}
+      {!postsQuery.data && <QueryPlaceholder query={postsQuery} skeleton={<PostSkeleton />} />}
+      {postsQuery.data && posts.length + entries.length === 0 && emptyState}
+    </ListScreen>
   );
 }

@@ -12,7 +12,7 @@ const DEFAULT_ASPECT_RATIO = 4 / 3;
 const MIN_ASPECT_RATIO = 1;
 const MAX_ASPECT_RATIO = 2;
 
-/** A portrait or a panorama is cropped, so that one post neither fills the screen nor is a sliver. */
+/** Clamps the aspect ratio, which crops a portrait or a panorama to a usable height. */
 export function calculateFrameRatio(photoSize) {
   if (!photoSize) return DEFAULT_ASPECT_RATIO;
   return Math.min(Math.max(photoSize.width / photoSize.height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);

@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
-/** Stands in for a `query` that has no data: offline, failed, or loading with `skeleton`. */
+/** The state of a `query` that has no data: offline, failed, or loading with `skeleton`. */
 export function QueryPlaceholder({ query, skeleton = <Skeleton /> }) {
   const isOnline = useSelector(selectIsOnline);
   const { refreshScreen, isRefreshing } = useRefresh();

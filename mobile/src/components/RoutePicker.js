@@ -8,7 +8,6 @@ import { ListCard } from './Card';
 import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
 import { PickerModal } from './PickerModal';
-import { SearchField } from './SearchField';
 
 /** A full-screen route search. Render it only while it is open. It closes after `onSelect(route)`. */
 export function RoutePicker({ title, onSelect, onClose }) {
@@ -31,9 +30,7 @@ export function RoutePicker({ title, onSelect, onClose }) {
     <PickerModal
       title={title}
       onClose={onClose}
-      headerContent={
-        <SearchField autoFocus label="Station or route" value={query} onChangeText={setQuery} />
-      }
+      searchProps={{ label: 'Station or route', value: query, onChangeText: setQuery }}
       items={matches}
       renderItem={(route) => (
         <ListCard>

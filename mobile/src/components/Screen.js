@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../styles/theme';
+import { FormScrollView } from './FormScrollView';
 import { Column } from './Layout';
 import { ScreenFrame } from './ScreenFrame';
 
@@ -9,12 +10,12 @@ export function Screen({ children, ...frameProps }) {
     <ScreenFrame
       {...frameProps}
       renderScrollView={(header, scrollProps) => (
-        <ScrollView {...scrollProps}>
+        <FormScrollView {...scrollProps}>
           {header}
           <Column gap="md" style={styles.content}>
             {children}
           </Column>
-        </ScrollView>
+        </FormScrollView>
       )}
     />
   );

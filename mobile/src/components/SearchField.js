@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 
-export function SearchField({ label, value, onChangeText, autoFocus }) {
+export function SearchField({ ref, label, value, onChangeText }) {
   const styles = useStyles();
   const { colors } = useTheme();
 
@@ -13,6 +13,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }) {
     <Row gap="sm" style={styles.frame}>
       <Icon name="magnify" />
       <TextInput
+        ref={ref}
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -20,7 +21,6 @@ export function SearchField({ label, value, onChangeText, autoFocus }) {
         cursorColor={colors.primary}
         value={value}
         onChangeText={onChangeText}
-        autoFocus={autoFocus}
         autoCorrect={false}
         maxLength={MAX_NAME_LENGTH}
         enterKeyHint="search"

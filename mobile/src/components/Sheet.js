@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntranceAnimation } from '../hooks/useEntranceAnimation';
 import { createStylesHook, radius, spacing } from '../styles/theme';
 import { Footer } from './Footer';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Caption, Text } from './Text';
@@ -26,7 +20,11 @@ export function Sheet({ title, subtitle, footer, onClose, children }) {
   const closeSheet = onClose ?? (() => navigation.goBack());
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.backdrop, { paddingTop: insets.top }]}
+    >
       <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
       <Animated.View
         aria-modal
@@ -34,11 +32,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }) {
         style={[styles.sheet, entranceStyle]}
       >
         <View style={styles.handle} />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          bounces={false}
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView bounces={false} contentContainerStyle={styles.content}>
           <Row>
             <Column isFlexible>
               <Text role="heading" variant="heading">
@@ -49,7 +43,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }) {
             <IconButton icon="close" label="Close" variant="neutral" onPress={closeSheet} />
           </Row>
           {children}
-        </ScrollView>
+        </FormScrollView>
         <Footer>{footer}</Footer>
       </Animated.View>
     </KeyboardAvoidingView>

@@ -9,7 +9,6 @@ import { ListCard } from './Card';
 import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
 import { PickerModal } from './PickerModal';
-import { SearchField } from './SearchField';
 import { SectionHeader } from './SectionHeader';
 
 /**
@@ -52,9 +51,7 @@ export function StationPicker({ title, stations, onSelect, onClose, renderEmptyA
     <PickerModal
       title={title}
       onClose={onClose}
-      headerContent={
-        <SearchField autoFocus label="Station name" value={query} onChangeText={setQuery} />
-      }
+      searchProps={{ label: 'Station name', value: query, onChangeText: setQuery }}
       items={matches}
       renderItem={renderStation}
     >

@@ -1,9 +1,10 @@
 import { countCharacters } from '@trofare/common/limits.js';
-import { useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
 import { createStylesHook, radius, sizes, spacing, typography, useTheme } from '../styles/theme';
 import { Field } from './Field';
+import { FocusedFieldContext } from './FormScrollView';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Caption } from './Text';
@@ -27,6 +28,13 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef(null);
+  const setFocusedField = use(FocusedFieldContext);
+
+  function handleFocusChange(hasFocus) {
+    setIsFocused(hasFocus);
+    setFocusedField(hasFocus ? frameRef.current : null);
+  }
 
   function validateText(text) {
     if (countCharacters(text.trim()) > characterLimit)
@@ -43,6 +51,7 @@ export function TextField({
   return (
     <Field label={isLabelInline ? null : label} errorMessage={error?.message}>
       <Row
+        ref={frameRef}
         gap="sm"
         style={[
           styles.frame,
@@ -57,8 +66,8 @@ export function TextField({
           aria-label={label}
           value={value}
           onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => handleFocusChange(true)}
+          onBlur={() => handleFocusChange(false)}
           placeholder={isLabelInline ? label : undefined}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
 
 const DURATION_MS = 220;
@@ -18,6 +18,9 @@ export function useEntranceAnimation(offsetY) {
     });
   }, [progress]);
 
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [offsetY, 0] });
-  return { opacity: progress, transform: [{ translateY }] };
+  // A new interpolation would rebuild the native animation's nodes on each render.
+  return useMemo(() => {
+    const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [offsetY, 0] });
+    return { opacity: progress, transform: [{ translateY }] };
+  }, [progress, offsetY]);
 }

@@ -1,4 +1,3 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
 import { PostListScreen } from '../../components/PostListScreen';
 
@@ -9,7 +8,6 @@ export function MyPostsScreen({ navigation }) {
       title="My posts"
       subtitle="Edit a post for 15 minutes, or delete it any time"
       onBack={navigation.goBack}
-      bottomInset={useSafeAreaInsets().bottom}
       emptyState={
         <EmptyState
           icon="image-multiple"
