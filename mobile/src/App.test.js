@@ -1,5 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { api, device, pressButton, renderApp, restartApp, signInWithEmail } from '../tests/support';
+import {
+  api,
+  device,
+  listRequests,
+  pressButton,
+  renderApp,
+  restartApp,
+  setForeground,
+  signInWithEmail,
+} from '../tests/support';
 
 describe('onboarding', () => {
   beforeEach(() => renderApp({ isOnboarded: false }));
@@ -25,6 +34,15 @@ describe('onboarding', () => {
     expect(screen.getByText(`You allowed ${serviceName}`)).toBeVisible();
   });
 
+  it('prompts again for a permission whose prompt was dismissed', async () => {
+    Object.assign(device.location, { status: 'blocked', wasPromptDismissed: true });
+    await pressButton('Continue as guest');
+
+    await pressButton('Allow location in Settings');
+
+    expect(screen.getByText('You allowed location')).toBeVisible();
+  });
+
   it('does not show after a restart', async () => {
     await pressButton('Continue as guest');
     await pressButton('See fares');
@@ -35,6 +53,23 @@ describe('onboarding', () => {
   });
 });
 
+it('starts when the storage cannot list its keys', async () => {
+  jest.spyOn(device.storage, 'getAllKeys').mockRejectedValue(new Error('database is locked'));
+
+  await renderApp();
+
+  expect(screen.getByRole('tab', { name: 'Fares' })).toBeSelected();
+});
+
+it('does not download a fresh profile again when the socket reconnects', async () => {
+  await renderApp({ user: api.createUser() });
+
+  await setForeground(false);
+  await setForeground(true);
+
+  expect(listRequests('GET /me')).toHaveLength(1);
+});
+
 describe('the session', () => {
   it('is restored before the first request', async () => {
     const user = api.createUser();
@@ -42,6 +77,16 @@ describe('the session', () => {
     await renderApp({ user });
 
     expect(api.requests[0].authorization).toBe(`Bearer ${user.token}`);
+  });
+
+  it('leaves no stored replies when it ended while the app was closed', async () => {
+    const user = api.createUser();
+    await renderApp({ user });
+
+    await restartApp(() => device.secureStorage.values.clear());
+    await restartApp();
+
+    expect(device.storage.values.get('trofare.cache')).not.toContain(user.id);
   });
 
   describe('when the server refuses its token', () => {

@@ -69,11 +69,16 @@ describe('the stored cache', () => {
     expect(queryButton(FARE_ROW)).toBeNull();
   });
 
-  it('stays on screen when every request times out', async () => {
-    await restartApp(() => api.setTransportFailure('timeout'));
+  describe('when every request times out', () => {
+    beforeEach(() => restartApp(() => api.setTransportFailure('timeout')));
 
-    expect(screen.getByText('Offline · Last updated 06:42')).toBeVisible();
-    expect(getButton(FARE_ROW)).toBeVisible();
+    it('stays on screen', () => {
+      expect(getButton(FARE_ROW)).toBeVisible();
+    });
+
+    it('shows its update time', () => {
+      expect(screen.getByText('Offline · Last updated 06:42')).toBeVisible();
+    });
   });
 });
 

@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@trofare/common/time.js';
 import {
+  addFares,
   advanceTime,
   api,
   device,
   fillField,
   listRequests,
   openRouteDetail,
+  openScreen,
+  openTab,
   pressButton,
   renderApp,
   reportFare,
@@ -14,6 +17,7 @@ import {
   setForeground,
   setOnline,
   signInWithEmail,
+  triggerEvent,
 } from './support';
 
 const OPERATION = 'POST /fare-reports';
@@ -97,6 +101,29 @@ it('keeps the form when the phone cannot store the report', async () => {
   expect(screen.getByLabelText('Amount paid in GHS')).toHaveDisplayValue('6');
 });
 
+describe('a post made offline, after two offline restarts', () => {
+  beforeEach(async () => {
+    await setOnline(false);
+    await openScreen('Compose');
+    await fillField('Your post', 'Cars are loading fast');
+    await pressButton('Post');
+    await restartApp();
+    await restartApp();
+  });
+
+  it('is still pending', async () => {
+    await openTab('Feed');
+
+    expect(screen.getByText(PENDING_TEXT)).toBeVisible();
+  });
+
+  it('is sent once on reconnect', async () => {
+    await setOnline(true);
+
+    expect(listRequests('POST /posts')).toHaveLength(1);
+  });
+});
+
 describe('a report made offline', () => {
   beforeEach(async () => {
     await setOnline(false);
@@ -175,6 +202,31 @@ describe('a report made offline', () => {
     });
 
     expect(listStoredAmounts()).toEqual([6]);
+  });
+
+  describe('that is discarded while its request is in flight', () => {
+    let resumeRequest;
+
+    beforeEach(async () => {
+      resumeRequest = api.stallNextRequest(OPERATION);
+      await setOnline(true);
+      await pressButton('Discard: You paid GHS 6.00');
+      await pressButton('Discard');
+    });
+
+    it('is deleted when the server accepts it', async () => {
+      await triggerEvent(resumeRequest);
+
+      expect(listStoredAmounts()).toEqual([]);
+    });
+
+    it('does not return when the server refuses it', async () => {
+      addFares([6, 6, 6, 6, 6], { user });
+
+      await triggerEvent(resumeRequest);
+
+      expect(screen.queryByText(/^Not sent/)).toBeNull();
+    });
   });
 
   describe('whose route was deleted', () => {

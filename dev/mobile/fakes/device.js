@@ -35,7 +35,7 @@ function createFakeObservable(initialValue) {
   };
 }
 
-/** An in-memory phone.  Its storage outlives an app restart. */
+/** An in-memory phone. Its storage persists across an app restart. */
 export function createFakeDevice() {
   const calls = [];
   const createRecorder = (name) => async (argument) => {

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 import { syncPushRegistration } from '../services/push-registration';
 import { DEVICE_QUERY_OPTIONS } from '../services/query-client';
+import { getDeviceKey } from '../services/query-keys';
 import { selectUserId } from '../store/session.slice';
 import { usePermission } from './usePermission';
 import { useServices } from './useServices';
@@ -17,7 +18,7 @@ export function useAlertDelivery() {
 
   return useQuery({
     ...DEVICE_QUERY_OPTIONS,
-    queryKey: ['alertDelivery', userId, status],
+    queryKey: getDeviceKey('alert-delivery', userId, status),
     queryFn: () => syncPushRegistration(services),
     enabled: status !== undefined,
     gcTime: 0,

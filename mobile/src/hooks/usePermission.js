@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { DEVICE_QUERY_OPTIONS } from '../services/query-client';
+import { getDeviceKey } from '../services/query-keys';
 import { useServices } from './useServices';
 
 /**
@@ -8,7 +9,7 @@ import { useServices } from './useServices';
  */
 export function usePermission(serviceName) {
   const { device, queryClient } = useServices();
-  const queryKey = ['permission', serviceName];
+  const queryKey = getDeviceKey('permission', serviceName);
   const { data: status } = useQuery({
     ...DEVICE_QUERY_OPTIONS,
     queryKey,
@@ -18,11 +19,10 @@ export function usePermission(serviceName) {
 
   /** Shows the system prompt, or the system settings when the prompt can no longer appear. */
   async function requestPermission() {
-    if (status === 'blocked') {
-      await device.openSettings();
-    } else {
-      queryClient.setQueryData(queryKey, await device[serviceName].requestPermission());
-    }
+    // Android also reports `blocked` after a dismissed prompt, which can still appear.
+    const newStatus = await device[serviceName].requestPermission();
+    queryClient.setQueryData(queryKey, newStatus);
+    if (status === 'blocked' && newStatus === 'blocked') await device.openSettings();
   }
 
   return { status, requestPermission };

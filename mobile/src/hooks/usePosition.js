@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { isInGhana } from '@trofare/common/geo.js';
 import { MINUTE_MS, SECOND_MS } from '@trofare/common/time.js';
 import { DEVICE_QUERY_OPTIONS } from '../services/query-client';
+import { getDeviceKey } from '../services/query-keys';
 import { resolveOrNull } from '../utils/promises';
 import { usePermission } from './usePermission';
 import { useServices } from './useServices';
@@ -15,7 +16,7 @@ export function usePosition() {
   const isGranted = permission.status === 'granted';
   const { data, isFetching, refetch } = useQuery({
     ...DEVICE_QUERY_OPTIONS,
-    queryKey: ['position'],
+    queryKey: getDeviceKey('position'),
     queryFn: () => resolveOrNull(device.location.getPosition(), POSITION_TIMEOUT_MS),
     enabled: isGranted,
     staleTime: MINUTE_MS,

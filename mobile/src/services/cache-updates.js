@@ -1,20 +1,44 @@
 // Writes socket events and single-item replies into the cached lists that hold the same data.
+import { hashKey } from '@tanstack/react-query';
 import {
   getRouteKey,
   getStationKey,
   INCIDENTS_KEY,
+  isServerQuery,
   QUEUES_KEY,
   ROUTES_KEY,
   TIMETABLE_KEY,
 } from './query-keys';
 
-/** Changes part of a cached reply. The rest is no newer than before, so the update time stays. */
-export function patchQueryData(queryClient, queryKey, getPatchedData) {
+/** The rest of the reply is no newer than before, so the update time stays. */
+function applyPatch(queryClient, queryKey, getPatchedData) {
   const state = queryClient.getQueryState(queryKey);
   if (!state?.data) return;
 
   queryClient.setQueryData(queryKey, getPatchedData, { updatedAt: state.dataUpdatedAt });
   if (state.isInvalidated) queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+}
+
+/** Calls `callback` when the query's current request succeeds, and not when a retry does. */
+function runAfterReply(queryClient, queryKey, callback) {
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ query, action }) => {
+    if (!action || query.queryHash !== hashKey(queryKey)) return;
+    if (action.manual || action.type === 'invalidate') return;
+
+    unsubscribe();
+    if (action.type === 'success') callback();
+  });
+}
+
+/**
+ * Changes part of a cached reply. A reply that is in transit can predate the change, so it is patched
+ * too when it arrives. `getPatchedData` must therefore be idempotent.
+ */
+export function patchQueryData(queryClient, queryKey, getPatchedData) {
+  applyPatch(queryClient, queryKey, getPatchedData);
+  if (queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching') {
+    runAfterReply(queryClient, queryKey, () => applyPatch(queryClient, queryKey, getPatchedData));
+  }
 }
 
 function replaceById(items, newItem) {
@@ -68,5 +92,5 @@ export const EVENT_HANDLERS = {
   'incident:new': applyNewIncident,
   'incident:changed': (queryClient) => queryClient.invalidateQueries({ queryKey: INCIDENTS_KEY }),
   'departure:changed': applyChangedDeparture,
-  'network:changed': (queryClient) => queryClient.invalidateQueries(),
+  'network:changed': (queryClient) => queryClient.invalidateQueries({ predicate: isServerQuery }),
 };

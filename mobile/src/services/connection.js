@@ -9,7 +9,7 @@ function selectNeedsProbe(state) {
 }
 
 /**
- * Keeps the connection slice and React Query in step with the device. Returns the stop function.
+ * Synchronizes the connection slice and React Query with the device. Returns the stop function.
  * A failed request also takes the app offline, which the device may never notice, so the app
  * probes the server itself until a request succeeds.
  */

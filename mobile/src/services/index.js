@@ -34,6 +34,9 @@ export function createServices({ apiUrl, device, httpAdapter, createSocket = io 
       socketClient.startSocket(),
       outbox.startOutbox(),
     ];
+    // A session can end without its replies leaving the stored cache, as in the background task.
+    session.removeOtherUsersQueries();
+
     return () => stopFunctions.forEach((stopService) => stopService());
   }
 

@@ -4,8 +4,10 @@ import { loadRecord, saveRecord } from './stored-records';
 const KEY_PREFIX = 'trofare.outbox.';
 const OUTBOX_VERSION = 1;
 
+/** Never rejects, so that the app still starts. Unreadable entries stay stored for the next launch. */
 export async function loadStoredEntries(storage) {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const allKeys = await storage.getAllKeys().catch(() => []);
+  const keys = allKeys.filter((key) => key.startsWith(KEY_PREFIX));
   const entries = await Promise.all(
     keys.map((key) => loadRecord(storage, { key, version: OUTBOX_VERSION })),
   );

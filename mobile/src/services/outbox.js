@@ -6,10 +6,11 @@ import { selectCanUseNetwork, selectIsOnline } from '../store/connection.slice';
 import {
   removeEntry,
   selectAllEntries,
+  selectEntryById,
   selectNextPendingEntry,
   setEntry,
 } from '../store/outbox.slice';
-import { createItem } from './api/item.api';
+import { createItem, deleteItem } from './api/item.api';
 import { createBackoff } from './backoff';
 import { patchQueryData } from './cache-updates';
 import { refreshItemQueries } from './item-refresh';
@@ -52,12 +53,23 @@ export function createOutbox(services) {
     return result;
   }
 
+  /** The user can discard an entry while its request is in flight. */
+  function isDiscarded({ id }) {
+    return !selectEntryById(store.getState(), id);
+  }
+
   /** Sends `entry`, or marks it as failed when the server refuses it. Rejects when it should be retried. */
   async function deliverEntry(entry) {
     try {
       const result = await sendEntry(entry);
+      if (isDiscarded(entry)) {
+        await deleteItem(http, entry.kind, entry.id);
+        refreshItemQueries(services, entry.kind, result.item);
+        return;
+      }
       deliveryListeners.forEach((listener) => listener(result));
     } catch (error) {
+      if (isDiscarded(entry)) return;
       if (error.isRetryable || error.code === 'unauthorized') throw error;
 
       const failedEntry = { ...entry, status: 'failed', errorCode: error.code };

@@ -1,7 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
 const CACHE_KEY = 'trofare.cache';
@@ -12,7 +12,7 @@ const MAX_CACHE_BYTES = 1_500_000;
 
 const textEncoder = new TextEncoder();
 
-/** A query whose last refresh failed still has data worth keeping. Bundled data has no update time. */
+/** Includes a query whose last refresh failed. Bundled data has no update time. */
 function shouldStoreQuery({ state, meta }) {
   return state.dataUpdatedAt > 0 && !meta?.isVolatile;
 }
@@ -80,7 +80,14 @@ export async function loadQueryCache(services) {
   }
 }
 
-/** Saves each change to the cache. Returns the unsubscribe function. */
+/**
+ * Saves the cache when stored data changes. Returns the unsubscribe function. The library's own
+ * subscription also serializes the whole cache for each request, mutation and device query.
+ */
 export function persistQueryCache(services) {
-  return persistQueryClientSubscribe(createPersistOptions(services));
+  const persistOptions = createPersistOptions(services);
+  return services.queryClient.getQueryCache().subscribe(({ type, action, query }) => {
+    const hasDataChanged = type === 'removed' || action?.type === 'success';
+    if (hasDataChanged && shouldStoreQuery(query)) persistQueryClientSave(persistOptions);
+  });
 }

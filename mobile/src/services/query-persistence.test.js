@@ -1,5 +1,5 @@
 import { createFakeDevice } from '../../../dev/mobile/fakes/device';
-import { createQueryClient } from './query-client';
+import { createQueryClient, DEVICE_QUERY_OPTIONS } from './query-client';
 import { loadQueryCache, persistQueryCache } from './query-persistence';
 
 const THIRD_OF_CAP = 'x'.repeat(500_000);
@@ -36,4 +36,19 @@ it('stores the first two pages of a paged list', async () => {
   ]);
 
   expect(queryClient.getQueryData(['feed'])).toEqual({ pages: [1, 2], pageParams: [null, 'a'] });
+});
+
+it('writes nothing when only a volatile query changes', async () => {
+  jest.useFakeTimers();
+  const services = { device: createFakeDevice(), queryClient: createQueryClient() };
+  persistQueryCache(services);
+
+  await services.queryClient.fetchQuery({
+    ...DEVICE_QUERY_OPTIONS,
+    queryKey: ['permission'],
+    queryFn: () => 'granted',
+  });
+  await jest.runAllTimersAsync();
+
+  expect(services.device.storage.values.size).toBe(0);
 });

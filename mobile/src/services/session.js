@@ -1,5 +1,5 @@
 import { clearSession, selectToken, selectUserId, setSession } from '../store/session.slice';
-import { getProfileKey, getUserKey } from './query-keys';
+import { getProfileKey, isQueryOfOtherUser } from './query-keys';
 import { loadRecord, saveRecord } from './stored-records';
 
 export const SESSION_RECORD = { key: 'trofare.session', version: 1 };
@@ -10,6 +10,12 @@ export function createSession({ device, store, queryClient }) {
     if (storedSession) store.dispatch(setSession(storedSession));
   }
 
+  /** Removes the cached replies of every account but the current one. */
+  function removeOtherUsersQueries() {
+    const userId = selectUserId(store.getState());
+    queryClient.removeQueries({ predicate: (query) => isQueryOfOtherUser(query, userId) });
+  }
+
   async function startSession({ token, user }) {
     await saveRecord(device.secureStorage, SESSION_RECORD, { token, userId: user.id });
     queryClient.setQueryData(getProfileKey(user.id), user);
@@ -17,9 +23,8 @@ export function createSession({ device, store, queryClient }) {
   }
 
   async function endSession({ isExpired = false } = {}) {
-    const userId = selectUserId(store.getState());
     store.dispatch(clearSession({ isExpired }));
-    queryClient.removeQueries({ queryKey: getUserKey(userId) });
+    removeOtherUsersQueries();
     await device.secureStorage.removeItem(SESSION_RECORD.key);
   }
 
@@ -30,5 +35,5 @@ export function createSession({ device, store, queryClient }) {
     }
   }
 
-  return { loadSession, startSession, endSession, expireSession };
+  return { loadSession, startSession, endSession, expireSession, removeOtherUsersQueries };
 }

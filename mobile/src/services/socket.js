@@ -5,6 +5,7 @@ import { selectCanUseNetwork, updateConnection } from '../store/connection.slice
 import { selectToken } from '../store/session.slice';
 import { createBackoff } from './backoff';
 import { EVENT_HANDLERS } from './cache-updates';
+import { isPublicQuery } from './query-keys';
 
 export function createSocketClient({ apiUrl, store, queryClient, session }, createSocket) {
   // Each subscription is one caller's list of rooms, newest first.
@@ -43,7 +44,9 @@ export function createSocketClient({ apiUrl, store, queryClient, session }, crea
     handshakeBackoff.resetBackoff();
     joinedRooms = [];
     syncRooms();
-    if (hasMissedEvents) queryClient.invalidateQueries({}, { cancelRefetch: false });
+    if (hasMissedEvents) {
+      queryClient.invalidateQueries({ predicate: isPublicQuery }, { cancelRefetch: false });
+    }
   });
 
   socket.on('disconnect', () => {

@@ -15,7 +15,8 @@ export const outboxSlice = createSlice({
 
 export const { setEntry, removeEntry } = outboxSlice.actions;
 
-export const { selectAll: selectAllEntries } = entryAdapter.getSelectors((state) => state.outbox);
+export const { selectAll: selectAllEntries, selectById: selectEntryById } =
+  entryAdapter.getSelectors((state) => state.outbox);
 
 /** The signed-in user's pending and failed entries, oldest first. */
 export const selectUserEntries = createSelector(

@@ -143,4 +143,12 @@ describe('the background task', () => {
 
     expect(BackgroundTask[functionName].mock.lastCall[0]).toBe(defineTask.mock.lastCall[0]);
   });
+
+  it('is not registered in Expo Go', async () => {
+    isRunningInExpoGo.mockReturnValue(true);
+
+    await backgroundRefresh.setEnabled(true);
+
+    expect(BackgroundTask.registerTaskAsync).not.toHaveBeenCalled();
+  });
 });

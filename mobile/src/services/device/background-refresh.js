@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as BackgroundTask from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
@@ -16,8 +17,14 @@ export function defineBackgroundRefresh(runRefresh) {
 }
 
 export const backgroundRefresh = {
-  setEnabled: (isEnabled) =>
-    isEnabled
-      ? BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES })
-      : BackgroundTask.unregisterTaskAsync(TASK_NAME),
+  /** Does nothing in Expo Go, which runs no background tasks. */
+  async setEnabled(isEnabled) {
+    if (isRunningInExpoGo()) return;
+
+    if (isEnabled) {
+      await BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES });
+    } else {
+      await BackgroundTask.unregisterTaskAsync(TASK_NAME);
+    }
+  },
 };
