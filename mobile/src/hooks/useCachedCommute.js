@@ -1,16 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { createProfileQuery } from '../services/api/profile.api';
 import { createQueuesQuery } from '../services/api/queue.api';
 import { createRoutesQuery } from '../services/api/route.api';
 import { selectUserId } from '../store/session.slice';
+import { useCachedData } from './useCachedData';
 import { useServices } from './useServices';
-
-/** Follows the cached data of `query` whichever screen is visible, and never fetches it. */
-export function useCachedData(query) {
-  return useQuery({ ...query, enabled: false }).data;
-}
 
 /** `commute` is `{ route, routes, queues }`, null when none is saved, or undefined until it is known. */
 export function useCachedCommute() {

@@ -5,7 +5,7 @@ import { useLiveQuery } from './useScreenQuery';
 import { useServices } from './useServices';
 
 /**
- * Always has data: the bundled routes stand in until the server's arrive. A caller that shows no
+ * Always has data: it returns the bundled routes until the server's load. A caller that shows no
  * fare passes `isCacheOnly`, which saves the download.
  */
 export function useRoutes({ isCacheOnly = false } = {}) {

@@ -4,7 +4,7 @@ import { createStationsQuery } from '../services/api/station.api';
 import { useScreenQuery } from './useScreenQuery';
 import { useServices } from './useServices';
 
-/** Always has data: the bundled stations stand in until the server's arrive. */
+/** Always has data: it returns the bundled stations until the server's load. */
 export function useStations() {
   const { data: stations } = useScreenQuery(createStationsQuery(useServices().http));
   return useMemo(() => ({ stations, stationsById: indexById(stations) }), [stations]);

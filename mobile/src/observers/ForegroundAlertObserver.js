@@ -1,7 +1,8 @@
 import { buildSpikeAlert } from '@trofare/common/alerts.js';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useAlertDelivery } from '../hooks/useAlertDelivery';
-import { useCachedCommute, useCachedData } from '../hooks/useCachedCommute';
+import { useCachedCommute } from '../hooks/useCachedCommute';
+import { useCachedData } from '../hooks/useCachedData';
 import { useServices } from '../hooks/useServices';
 import { useToast } from '../hooks/useToast';
 import { createStationsQuery } from '../services/api/station.api';

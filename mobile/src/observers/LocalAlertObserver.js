@@ -7,7 +7,7 @@ import { observeStore } from '../store';
 import { selectCanUseNetwork } from '../store/connection.slice';
 import { useChangeDetector } from './useChangeDetector';
 
-/** Keeps the scheduled alerts in step with the cached commute, and cancels them when push takes over. */
+/** Reschedules the alerts when the cached commute changes, and cancels them when delivery is `push`. */
 export function LocalAlertObserver() {
   const services = useServices();
   const delivery = useAlertDelivery();

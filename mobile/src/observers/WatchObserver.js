@@ -1,6 +1,7 @@
 import { buildWatchPayload } from '@trofare/common/watch-payload.js';
 import { useEffect } from 'react';
-import { useCachedCommute, useCachedData } from '../hooks/useCachedCommute';
+import { useCachedCommute } from '../hooks/useCachedCommute';
+import { useCachedData } from '../hooks/useCachedData';
 import { usePosition } from '../hooks/usePosition';
 import { useServices } from '../hooks/useServices';
 import { createStationsQuery } from '../services/api/station.api';

@@ -122,7 +122,7 @@ describe('the watch', () => {
     expect(getLastPayload().nearbyStations).toMatchObject([{ id: 'madina' }, {}, {}]);
   });
 
-  it('loses the commute at sign-out', async () => {
+  it('gets no commute after sign-out', async () => {
     await renderCommuterApp();
 
     await signOut();

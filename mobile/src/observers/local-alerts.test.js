@@ -35,7 +35,7 @@ describe('without a relay', () => {
     expect(getScheduledAlerts()).toEqual([]);
   });
 
-  it('words each alert for the time when it fires', async () => {
+  it("builds each alert's text for its due time", async () => {
     addFares([5, 6, 7]);
     await renderCommuterApp({ morningTime: '07:00' });
 
@@ -74,7 +74,7 @@ describe('without a relay', () => {
     expect(getScheduledAlerts()).toEqual([]);
   });
 
-  it('cancels the alerts when the server gains a relay', async () => {
+  it('cancels the alerts when the server enables push', async () => {
     await renderCommuterApp();
     api.state.isPushEnabled = true;
 

@@ -2,7 +2,7 @@ import { Portal } from 'react-native-paper';
 import { LevelUpBanner } from './components/LevelUpBanner';
 import { useLevelUp } from './hooks/useLevelUp';
 
-/** Celebrates a new level above whichever screen is open. */
+/** Shows the banner of a new level above whichever screen is open. */
 export function LevelUpObserver() {
   const newLevel = useLevelUp();
   if (!newLevel) return null;

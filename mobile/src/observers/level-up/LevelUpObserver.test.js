@@ -14,7 +14,7 @@ import {
   signInWithEmail,
 } from '../../../tests/support';
 
-function queryCelebration() {
+function queryBanner() {
   return screen.queryByText(/^You are now a/);
 }
 
@@ -27,23 +27,26 @@ async function reportFareAtPoints(points) {
 describe('a report that reaches a level', () => {
   beforeEach(() => reportFareAtPoints(95));
 
-  it('is celebrated beside the points toast', () => {
-    expect(queryCelebration()).toHaveTextContent('You are now a Regular');
+  it('shows the banner', () => {
+    expect(queryBanner()).toHaveTextContent('You are now a Regular');
+  });
+
+  it('still shows the points toast', () => {
     expect(screen.getByText('You earned 10 points')).toBeVisible();
   });
 
-  it('lets touches through the banner', () => {
+  it('disables pointer events on the banner', () => {
     expect(screen.getByRole('status')).toHaveStyle({ pointerEvents: 'none' });
   });
 
-  it('is celebrated for 3.5 seconds', async () => {
+  it('hides the banner after 3.5 seconds', async () => {
     await advanceTime(3500);
 
-    expect(queryCelebration()).toBeNull();
+    expect(queryBanner()).toBeNull();
   });
 });
 
-it('celebrates when a pending report is delivered', async () => {
+it('shows the banner when a pending report is delivered', async () => {
   await renderApp({ user: api.createUser({ points: 95 }) });
   await openRouteDetail();
   await setOnline(false);
@@ -51,7 +54,7 @@ it('celebrates when a pending report is delivered', async () => {
 
   await setOnline(true);
 
-  expect(queryCelebration()).toBeVisible();
+  expect(queryBanner()).toBeVisible();
 });
 
 describe('with reduced motion', () => {
@@ -63,43 +66,43 @@ describe('with reduced motion', () => {
     AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
   });
 
-  it('celebrates without a spring animation', async () => {
+  it('shows the banner without a spring animation', async () => {
     const springSpy = jest.spyOn(Animated, 'spring');
 
     await reportFareAtPoints(95);
 
-    expect(queryCelebration()).toBeVisible();
+    expect(queryBanner()).toBeVisible();
     expect(springSpy).not.toHaveBeenCalled();
   });
 });
 
-describe('no celebration', () => {
-  it('follows points within a level', async () => {
+describe('the banner is not shown', () => {
+  it('after points within a level', async () => {
     await reportFareAtPoints(89);
 
-    expect(queryCelebration()).toBeNull();
+    expect(queryBanner()).toBeNull();
   });
 
-  it('follows a launch that finds a higher level than the cached one', async () => {
+  it('after a launch that finds a higher level than the cached one', async () => {
     const user = api.createUser({ points: 95 });
     await renderApp({ user });
 
     await restartApp(() => api.addFareReport({ user, routeId: ROUTE_ID, amount: 6 }));
 
-    expect(queryCelebration()).toBeNull();
+    expect(queryBanner()).toBeNull();
   });
 
-  it('follows sign-in', async () => {
+  it('after sign-in', async () => {
     const { email } = api.createUser({ points: 500 });
     await renderApp();
     await openScreen('SignIn', { purpose: 'continue' });
 
     await signInWithEmail(email);
 
-    expect(queryCelebration()).toBeNull();
+    expect(queryBanner()).toBeNull();
   });
 
-  it('follows a drop to a lower level', async () => {
+  it('after a drop to a lower level', async () => {
     const user = api.createUser({ points: 95 });
     api.addFareReport({ user, routeId: ROUTE_ID, amount: 6 });
     await renderApp({ user });
@@ -109,6 +112,6 @@ describe('no celebration', () => {
     await pressButton('Delete report');
     await pressButton('Delete');
 
-    expect(queryCelebration()).toBeNull();
+    expect(queryBanner()).toBeNull();
   });
 });

@@ -5,7 +5,7 @@ import { useServices } from '../../../hooks/useServices';
 import { getProfileKey } from '../../../services/query-keys';
 import { selectUserId } from '../../../store/session.slice';
 
-const CELEBRATION_DURATION_MS = 3500;
+const BANNER_DURATION_MS = 3500;
 
 function hasLevelRisen(previousUser, user) {
   if (!previousUser) return false;
@@ -30,7 +30,7 @@ function observeLevel(queryClient, userId, handleLevelUp) {
   });
 }
 
-/** Returns the user's new level for CELEBRATION_DURATION_MS after it rises, and otherwise null. */
+/** Returns the user's new level for BANNER_DURATION_MS after it rises, and otherwise null. */
 export function useLevelUp() {
   const { queryClient } = useServices();
   const userId = useSelector(selectUserId);
@@ -41,7 +41,7 @@ export function useLevelUp() {
   useEffect(() => {
     if (!newLevel) return undefined;
 
-    const timer = setTimeout(() => setNewLevel(null), CELEBRATION_DURATION_MS);
+    const timer = setTimeout(() => setNewLevel(null), BANNER_DURATION_MS);
     return () => clearTimeout(timer);
   }, [newLevel]);
 
