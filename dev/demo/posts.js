@@ -20,7 +20,7 @@ async function addPost(demo, { author, ageMinutes, text, picture, stationId, rou
     stationId: stationsById.get(stationId)?.id,
     routeId: routesById.get(routeId)?.id,
   });
-  return postView.post.id;
+  return postView.id;
 }
 
 async function addLikes({ context, userIdsByName }, postId, { author, likeCount = 0 }) {
