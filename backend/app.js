@@ -10,6 +10,19 @@ const PREFLIGHT_TTL_SECONDS = 7200;
 // The other lists are compressed once, when they are cached.
 const UNCACHED_LIST_PATHS = ['/posts', '/leaderboard', '/me', '/admin'];
 
+// The API serves no page. Its content policy allows nothing, and it omits the headers that govern
+// only pages and browser plugins, because each costs mobile data on every reply.
+const HELMET_OPTIONS = {
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 /** Without this header, a phone's HTTP cache may reuse a reply for as long as it chooses. */
 function requireRevalidation(_req, res, next) {
   res.set('Cache-Control', 'no-cache');
@@ -22,10 +35,7 @@ export function createApp(context) {
   app.request.context = context;
   app.set('trust proxy', context.settings.TRUST_PROXY);
 
-  // The API serves no page, so its content policy allows nothing.
-  app.use(
-    helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } } }),
-  );
+  app.use(helmet(HELMET_OPTIONS));
   // Any origin is safe because the only credential is a Bearer token, never a cookie.
   app.use(cors({ maxAge: PREFLIGHT_TTL_SECONDS, exposedHeaders: 'Retry-After' }));
   app.use(requireRevalidation);
