@@ -40,7 +40,6 @@ function associateModels(models) {
   }
   Block.belongsTo(User, { as: 'author', foreignKey: 'authorId' });
   Suspension.belongsTo(User, { as: 'author', foreignKey: 'authSubject', targetKey: 'authSubject' });
-  Post.belongsTo(Photo, { as: 'photo', foreignKey: 'photoKey' });
   Photo.hasOne(Post, { as: 'post', foreignKey: 'photoKey' });
 }
 
