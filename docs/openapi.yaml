@@ -911,6 +911,7 @@ paths:
               required: [name, lat, lng, isMajor, kind]
       responses:
         '201': { $ref: '#/components/responses/Station' }
+        '409': { $ref: '#/components/responses/Conflict', description: 'station_exists' }
         default: { $ref: '#/components/responses/CommonError' }
 
   /admin/stations/{id}:
@@ -928,6 +929,7 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Station' }
         '404': { $ref: '#/components/responses/NotFound' }
+        '409': { $ref: '#/components/responses/Conflict', description: 'station_exists' }
         default: { $ref: '#/components/responses/CommonError' }
     delete:
       operationId: deleteStation
@@ -1004,6 +1006,7 @@ paths:
       responses:
         '201': { $ref: '#/components/responses/RailLine' }
         '404': { $ref: '#/components/responses/NotFound' }
+        '409': { $ref: '#/components/responses/Conflict', description: 'rail_line_exists' }
         default: { $ref: '#/components/responses/CommonError' }
 
   /admin/rail-lines/{id}:
@@ -1021,7 +1024,11 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/RailLine' }
         '404': { $ref: '#/components/responses/NotFound' }
-        '409': { $ref: '#/components/responses/Conflict', description: 'station_in_use' }
+        '409':
+          {
+            $ref: '#/components/responses/Conflict',
+            description: 'station_in_use, rail_line_exists',
+          }
         default: { $ref: '#/components/responses/CommonError' }
     delete:
       operationId: deleteRailLine
@@ -1048,6 +1055,7 @@ paths:
       responses:
         '201': { $ref: '#/components/responses/Departure' }
         '404': { $ref: '#/components/responses/NotFound' }
+        '409': { $ref: '#/components/responses/Conflict', description: 'departure_exists' }
         default: { $ref: '#/components/responses/CommonError' }
 
   /admin/departures/{id}:
@@ -1065,6 +1073,7 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Departure' }
         '404': { $ref: '#/components/responses/NotFound' }
+        '409': { $ref: '#/components/responses/Conflict', description: 'departure_exists' }
         default: { $ref: '#/components/responses/CommonError' }
     delete:
       operationId: deleteDeparture
@@ -1497,7 +1506,10 @@ components:
                         delay_window_closed,
                         edit_window_closed,
                         display_name_taken,
+                        station_exists,
                         route_exists,
+                        rail_line_exists,
+                        departure_exists,
                         suggestion_limit,
                         station_in_use,
                         fare_change_exists,

@@ -1,8 +1,29 @@
-import { createFieldError } from '../../utils/errors.js';
+import { Op } from 'sequelize';
+import { ApiError, createFieldError } from '../../utils/errors.js';
 import { getRow } from '../transaction.service.js';
 import { changeNetwork } from './network-change.service.js';
 
-async function saveDeparture({ models, transaction }, departure) {
+async function assertDepartureUnique({ models, transaction }, departure) {
+  const { id, lineId, fromStationId, toStationId, departTime, days } = departure;
+  const duplicate = await models.Departure.findOne({
+    where: {
+      id: { [Op.ne]: id },
+      lineId,
+      fromStationId,
+      toStationId,
+      departTime,
+      days: { [Op.overlap]: days },
+    },
+    transaction,
+  });
+  if (duplicate) {
+    const message = `departure ${duplicate.id} has the same stations and departTime on one of days ${days}`;
+    throw new ApiError(409, 'departure_exists', message);
+  }
+}
+
+async function saveDeparture(scope, departure) {
+  const { models, transaction } = scope;
   const { stationIds } = await getRow(models.RailLine, departure.lineId, { transaction });
   for (const fieldName of ['fromStationId', 'toStationId']) {
     if (!stationIds.includes(departure[fieldName])) {
@@ -15,6 +36,7 @@ async function saveDeparture({ models, transaction }, departure) {
   if (departure.fromStationId === departure.toStationId) {
     throw createFieldError('toStationId', 'toStationId must differ from fromStationId');
   }
+  await assertDepartureUnique(scope, departure);
   return departure.save({ transaction });
 }
 

@@ -15,7 +15,7 @@ export async function changeNetwork(context, applyChange) {
     await acquireAdvisoryLock(scope, NETWORK_LOCK_NAME);
     return applyChange(scope);
   });
-  publishChangedNetwork(context);
+  await publishChangedNetwork(context);
   return result;
 }
 
@@ -27,6 +27,14 @@ export async function getStations({ models, transaction }, stationIds) {
   const missingId = stationIds.find((id) => !stationsById.has(id));
   if (missingId) throw createNotFoundError('station', missingId);
   return stationIds.map((id) => stationsById.get(id));
+}
+
+/** Returns the other rows of `model` that have the name of `row`, ignoring case. */
+export async function listSameNameRows({ transaction }, model, row) {
+  const rows = await model.findAll({ raw: true, transaction });
+  return rows.filter(
+    ({ id, name }) => id !== row.id && name.toLowerCase() === row.name.toLowerCase(),
+  );
 }
 
 /** Inserts `values` with an id made from its name that no row, deleted or not, has used. */

@@ -1,11 +1,29 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../utils/errors.js';
 import { getRow } from '../transaction.service.js';
-import { changeNetwork, createNamedRow, getStations } from './network-change.service.js';
+import {
+  changeNetwork,
+  createNamedRow,
+  getStations,
+  listSameNameRows,
+} from './network-change.service.js';
+
+async function assertRailLineUnique(scope, railLine) {
+  const duplicate = (await listSameNameRows(scope, scope.models.RailLine, railLine)).find(
+    ({ stationIds }) => isDeepStrictEqual(stationIds, railLine.stationIds),
+  );
+  if (duplicate) {
+    const message = `line ${duplicate.id} has the same name and stationIds`;
+    throw new ApiError(409, 'rail_line_exists', message);
+  }
+}
 
 export function createRailLine(context, input) {
   return changeNetwork(context, async (scope) => {
     await getStations(scope, input.stationIds);
-    return createNamedRow(scope, scope.models.RailLine, input);
+    const railLine = await createNamedRow(scope, scope.models.RailLine, input);
+    await assertRailLineUnique(scope, railLine);
+    return railLine;
   });
 }
 
@@ -31,7 +49,9 @@ export function updateRailLine(context, id, changes) {
       await getStations(scope, changes.stationIds);
       await assertDepartureStationsKept(scope, id, changes.stationIds);
     }
-    return railLine.update(changes, { transaction });
+    await railLine.update(changes, { transaction });
+    await assertRailLineUnique(scope, railLine);
+    return railLine;
   });
 }
 

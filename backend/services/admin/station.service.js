@@ -1,11 +1,36 @@
+import { calculateDistanceMeters } from '@trofare/common/geo.js';
 import { formatRouteLabel } from '@trofare/common/routes.js';
 import { Op } from 'sequelize';
 import { ApiError } from '../../utils/errors.js';
 import { getRow } from '../transaction.service.js';
-import { changeNetwork, createNamedRow, getStations } from './network-change.service.js';
+import {
+  changeNetwork,
+  createNamedRow,
+  getStations,
+  listSameNameRows,
+} from './network-change.service.js';
+
+const DUPLICATE_RADIUS_METERS = 100;
+
+/** A trotro station and a rail station can share a name and a position. */
+async function assertStationUnique(scope, station) {
+  const duplicate = (await listSameNameRows(scope, scope.models.Station, station)).find(
+    (other) =>
+      other.kind === station.kind &&
+      calculateDistanceMeters(other, station) <= DUPLICATE_RADIUS_METERS,
+  );
+  if (duplicate) {
+    const message = `station ${duplicate.id} has the same name and kind, within ${DUPLICATE_RADIUS_METERS} m`;
+    throw new ApiError(409, 'station_exists', message);
+  }
+}
 
 export function createStation(context, input) {
-  return changeNetwork(context, (scope) => createNamedRow(scope, scope.models.Station, input));
+  return changeNetwork(context, async (scope) => {
+    const station = await createNamedRow(scope, scope.models.Station, input);
+    await assertStationUnique(scope, station);
+    return station;
+  });
 }
 
 function listStationRoutes({ models, transaction }, stationId) {
@@ -43,7 +68,9 @@ export function updateStation(context, id, changes) {
     const { models, transaction } = scope;
     const station = await getRow(models.Station, id, { transaction });
     if (changes.name && changes.name !== station.name) await relabelRoutes(scope, id, changes.name);
-    return station.update(changes, { transaction });
+    await station.update(changes, { transaction });
+    await assertStationUnique(scope, station);
+    return station;
   });
 }
 

@@ -19,9 +19,8 @@ setUpTestServer();
 const STATION = { name: 'Ɔyibi Junction', lat: 5.8, lng: -0.12, isMajor: false, kind: 'trotro' };
 const ROUTE_URL = `/admin/routes/${ROUTE_ID}`;
 
-async function createStation(fields) {
-  return (await sendAdminRequest('POST', '/admin/stations', { ...STATION, ...fields })).body
-    .station;
+function postStation(fields) {
+  return sendAdminRequest('POST', '/admin/stations', { ...STATION, ...fields });
 }
 
 function postRoute(fields) {
@@ -41,7 +40,7 @@ beforeEach(() => Promise.all([getBody('/stations'), getBody('/routes'), getRoute
 
 describe('stations', () => {
   it('shows a new station to a guest', async () => {
-    await createStation();
+    await postStation();
 
     expect((await getBody('/stations')).stations).toContainEqual({
       ...STATION,
@@ -51,10 +50,52 @@ describe('stations', () => {
     });
   });
 
+  it.each([{}, { name: 'ɔyibi junction' }, { lat: 5.8008 }])(
+    'refuses a second station that differs by %j',
+    async (fields) => {
+      await postStation();
+
+      expect(describeError(await postStation(fields))).toBe('409 station_exists');
+    },
+  );
+
+  it.each([{ name: 'Oyibi Market' }, { kind: 'rail' }, { lat: 5.801 }])(
+    'accepts a second station that differs by %j',
+    async (fields) => {
+      await postStation();
+
+      expect((await postStation(fields)).status).toBe(201);
+    },
+  );
+
+  it('stores one station for simultaneous equal requests', async () => {
+    await Promise.all([postStation(), postStation()]);
+
+    expect(await listIds('stations')).not.toContain('oyibi-junction-2');
+  });
+
+  it('refuses an edit that duplicates another station', async () => {
+    await postStation();
+    await postStation({ name: 'Market' });
+
+    const response = await sendAdminRequest('PATCH', '/admin/stations/market', {
+      name: STATION.name,
+    });
+
+    expect(describeError(response)).toBe('409 station_exists');
+  });
+
+  it('accepts the replacement of a deleted station', async () => {
+    await postStation();
+    await sendAdminRequest('DELETE', '/admin/stations/oyibi-junction');
+
+    expect((await postStation()).status).toBe(201);
+  });
+
   it("does not reuse a deleted station's id", async () => {
     await sendAdminRequest('DELETE', '/admin/stations/lapaz');
 
-    expect((await createStation({ name: 'Lapaz' })).id).toBe('lapaz-2');
+    expect((await postStation({ name: 'Lapaz' })).body.station.id).toBe('lapaz-2');
   });
 
   it("renames a station in its routes' default labels", async () => {

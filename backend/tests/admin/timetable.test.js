@@ -24,6 +24,14 @@ const RAIL_LINE = {
   timetableDate: '2027-03-01',
 };
 
+function postRailLine(fields) {
+  return sendAdminRequest('POST', '/admin/rail-lines', { ...RAIL_LINE, ...fields });
+}
+
+function postDeparture(fields) {
+  return sendAdminRequest('POST', '/admin/departures', { ...DEPARTURE, ...fields });
+}
+
 function getTimetable() {
   return getBody('/departures');
 }
@@ -33,7 +41,7 @@ beforeEach(getTimetable);
 
 describe('rail lines', () => {
   it('shows a new line to a guest', async () => {
-    await sendAdminRequest('POST', '/admin/rail-lines', RAIL_LINE);
+    await postRailLine();
 
     expect((await getTimetable()).railLines).toContainEqual({
       ...RAIL_LINE,
@@ -47,11 +55,19 @@ describe('rail lines', () => {
     [['rail-ashaiman', 'rail-ashaiman'], '400 invalid_input'],
     [['rail-ashaiman', 'unknown'], '404 station_not_found'],
   ])('answers the stations %j with %s', async (stationIds, expectedError) => {
-    expect(
-      describeError(
-        await sendAdminRequest('POST', '/admin/rail-lines', { ...RAIL_LINE, stationIds }),
-      ),
-    ).toBe(expectedError);
+    expect(describeError(await postRailLine({ stationIds }))).toBe(expectedError);
+  });
+
+  it('refuses a repeated line', async () => {
+    await postRailLine();
+
+    expect(describeError(await postRailLine())).toBe('409 rail_line_exists');
+  });
+
+  it('accepts a line of another name on the same stations', async () => {
+    await postRailLine();
+
+    expect((await postRailLine({ name: 'Harbour express' })).status).toBe(201);
   });
 
   it('stores a new order of stations', async () => {
@@ -79,7 +95,7 @@ describe('rail lines', () => {
 
 describe('departures', () => {
   it('shows a new departure to a guest, in order of time', async () => {
-    await sendAdminRequest('POST', '/admin/departures', DEPARTURE);
+    await postDeparture();
 
     expect((await getTimetable()).departures).toMatchObject([DEPARTURE, { id: DEPARTURE_ID }]);
   });
@@ -91,13 +107,28 @@ describe('departures', () => {
     { days: [] },
     { days: [7] },
   ])('rejects %j', async (fields) => {
-    const response = await sendAdminRequest('POST', '/admin/departures', {
-      ...DEPARTURE,
-      ...fields,
-    });
+    const response = await postDeparture(fields);
 
     expect(Object.keys(response.body.error.fields)).toEqual(Object.keys(fields));
   });
+
+  it.each([{}, { days: [5, 6] }])(
+    'refuses a second departure that differs by %j',
+    async (fields) => {
+      await postDeparture();
+
+      expect(describeError(await postDeparture(fields))).toBe('409 departure_exists');
+    },
+  );
+
+  it.each([{ days: [5] }, { departTime: '06:16' }, { toStationId: 'rail-ashaiman' }])(
+    'accepts a second departure that differs by %j',
+    async (fields) => {
+      await postDeparture();
+
+      expect((await postDeparture(fields)).status).toBe(201);
+    },
+  );
 
   it('stores a new time', async () => {
     await sendAdminRequest('PATCH', DEPARTURE_URL, { departTime: '10:30' });

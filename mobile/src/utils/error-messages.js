@@ -37,6 +37,9 @@ const TEXT_BY_CODE = {
   photo_too_large: ['That photo is too large', 'Choose another one.'],
   photo_not_found: ['The photo did not arrive', 'Send the post again.'],
   media_unavailable: ['We could not save the photo', 'Please try again in a moment.'],
+  station_exists: ['That station is already there', 'Find it in the list of stations.'],
+  rail_line_exists: ['That line is already there', 'Find it in the list of lines.'],
+  departure_exists: ['That train is already there', 'Find it in the list of departures.'],
   route_exists: ['That route is already there', 'Search for it on Fares.'],
   suggestion_limit: [
     'Thanks, that is plenty',
