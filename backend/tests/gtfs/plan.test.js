@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_STATIONS_PER_PATH } from '@trofare/common/limits.js';
+import { STARTER_STATIONS } from '@trofare/common/network/index.js';
 import { parseFeed } from '../../importers/gtfs/feed.js';
 import { planImport } from '../../importers/gtfs/plan.js';
 import { createRouteSchema, createStationSchema } from '../../validators/admin.validator.js';
@@ -56,6 +57,17 @@ describe('terminals', () => {
     ['Nkrumah Flats', 0, 'nkrumah-flats'],
   ])('gives "%s" at %i m from Circle the station %s', (name, distanceMeters, expectedId) => {
     expect(findOriginId(createStop(name, distanceMeters), [circle])).toBe(expectedId);
+  });
+
+  it.each([
+    ['Odorna', 'circle'],
+    ['Mallam Attah', 'accra-new-town'],
+    ['SSNIT Flats', 'dansoman-ssnit-flats'],
+    ['Bawaleshi Second', 'bawaleshie'],
+  ])("joins OpenStreetMap's %j to the starter station %s", (name, expectedId) => {
+    const { lat, lng } = STARTER_STATIONS.find(({ id }) => id === expectedId);
+
+    expect(findOriginId({ name, lat, lng }, STARTER_STATIONS)).toBe(expectedId);
   });
 
   it('prefers the station that matches more words', () => {
