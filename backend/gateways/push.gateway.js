@@ -11,7 +11,7 @@ const GORUSH_PLATFORMS = { ios: 1, android: 2 };
 const APNS_TOPIC = 'com.trofare.app';
 // Gorush passes on the reason from APNs and the message from FCM, without an error code.
 const INVALID_TOKEN_PATTERN =
-  /BadDeviceToken|ExpiredToken|Unregistered|NotRegistered|entity was not found|not a valid FCM registration token/i;
+  /BadDeviceToken|ExpiredToken|Unregistered|NotRegistered|InvalidRegistration|entity was not found|not a valid FCM registration token/i;
 
 function buildIosFields({ data, expiresAt }) {
   return {
@@ -46,6 +46,13 @@ function buildNotification(token, payload, now) {
   };
 }
 
+/** `notif_id` is optional in a log entry. */
+function findFailure(logs, { notif_id: id, tokens }) {
+  return logs?.find((entry) =>
+    entry.notif_id ? entry.notif_id === id : entry.token === tokens[0],
+  );
+}
+
 function toSendResult(failure) {
   if (!failure) return { isTokenInvalid: false };
   if (INVALID_TOKEN_PATTERN.test(failure.error)) return { isTokenInvalid: true };
@@ -58,7 +65,7 @@ export function createPushGateway({ settings, clock }) {
   if (settings.PUSH_RELAY_TOKEN) headers.Authorization = `Bearer ${settings.PUSH_RELAY_TOKEN}`;
 
   async function postNotifications(batch) {
-    // Gorush masks the token in a failure, so `notif_id` identifies the notification.
+    // By default Gorush masks the token in a failure, so `notif_id` identifies the notification.
     const notifications = batch.map((fields, index) => ({ ...fields, notif_id: String(index) }));
     const response = await fetch(pushUrl, {
       method: 'POST',
@@ -72,8 +79,7 @@ export function createPushGateway({ settings, clock }) {
     }
 
     const { logs } = await response.json();
-    const failuresById = new Map(logs?.map((failure) => [failure.notif_id, failure]));
-    return notifications.map(({ notif_id: id }) => toSendResult(failuresById.get(id)));
+    return notifications.map((notification) => toSendResult(findFailure(logs, notification)));
   }
 
   // Combines the calls of one event loop turn into as few requests as the relay accepts.

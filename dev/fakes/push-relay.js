@@ -4,20 +4,24 @@ import { json } from 'node:stream/consumers';
 
 const MAX_NOTIFICATION_COUNT = 100;
 
+function identifyByNotificationId(notification) {
+  return { notif_id: notification.notif_id, token: '***' };
+}
+
 /**
  * Starts a loopback mock of Gorush's `POST /api/push` in sync mode. `notifications` holds what it
  * delivered. The next requests fail with `failureStatuses`, and a token in `errorsByToken` fails
- * with that APNs or FCM error.
+ * with that APNs or FCM error. `identifyFailure(notification)` gives the fields of a failure's log
+ * entry that tell which notification it is.
  */
-export async function startMockPushRelay() {
+export async function startMockPushRelay(identifyFailure = identifyByNotificationId) {
   const relay = { requestHeaders: [], notifications: [], failureStatuses: [], errorsByToken: {} };
 
   function deliverNotifications(notifications) {
     const logs = [];
     for (const notification of notifications) {
       const error = relay.errorsByToken[notification.tokens[0]];
-      if (error)
-        logs.push({ type: 'failed-push', notif_id: notification.notif_id, token: '***', error });
+      if (error) logs.push({ type: 'failed-push', ...identifyFailure(notification), error });
       else relay.notifications.push(notification);
     }
     return { success: 'ok', counts: notifications.length, logs };

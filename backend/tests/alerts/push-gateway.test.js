@@ -79,6 +79,7 @@ it('sends 201 simultaneous pushes in 3 requests', async () => {
 it.each([
   'BadDeviceToken',
   'Unregistered',
+  'InvalidRegistration',
   'Requested entity was not found.',
   'The registration token is not a valid FCM registration token',
 ])('reports an invalid token for "%s"', async (error) => {
@@ -95,6 +96,19 @@ it.each(['max capacity reached', 'ExpiredProviderToken', 'TooManyRequests'])(
     await expect(createGateway().send('token', PAYLOAD)).rejects.toThrow(error);
   },
 );
+
+it('matches a failure without notif_id by its token', async () => {
+  await relay.stopRelay();
+  relay = await startMockPushRelay(({ tokens }) => ({ token: tokens[0] }));
+  relay.errorsByToken.second = 'Unregistered';
+  const gateway = createGateway();
+
+  const results = await Promise.all(
+    ['first', 'second'].map((token) => gateway.send(token, PAYLOAD)),
+  );
+
+  expect(results).toEqual([{ isTokenInvalid: false }, { isTokenInvalid: true }]);
+});
 
 it('rejects for an error status', async () => {
   relay.failureStatuses = [401];
