@@ -10,6 +10,7 @@ import { randomUUID } from 'node:crypto';
 
 // PostgreSQL cannot store NUL or an unpaired surrogate. Tabs and line breaks are allowed.
 const FORBIDDEN_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
+const BLANK_PATTERN = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
 
 export const number = Joi.number().strict();
 export const boolean = Joi.boolean().strict();
@@ -50,9 +51,9 @@ export function createTextField({ minLength = 1, maxLength }) {
     });
 }
 
-/** Like createTextField, and blank text becomes null. */
+/** Like createTextField, and text with no visible character becomes null. */
 export function createNullableTextField({ maxLength }) {
-  return Joi.alternatives().conditional(Joi.string().trim().valid('', null), {
+  return Joi.alternatives().conditional(Joi.string().pattern(BLANK_PATTERN).allow('', null), {
     then: Joi.any().custom(() => null),
     otherwise: createTextField({ maxLength }),
   });

@@ -7,12 +7,12 @@ import { boolean, clockTime, createTextField, cursor, textId } from './fields.js
 const MAX_PUSH_TOKEN_LENGTH = 1024;
 
 export const updateMeSchema = Joi.object({
-  // Invisible format characters are removed, so that they cannot imitate another user's name.
+  // Invisible characters are removed, so that they cannot imitate another user's name.
   displayName: createTextField({
     minLength: MIN_DISPLAY_NAME_LENGTH,
     maxLength: MAX_DISPLAY_NAME_LENGTH,
   })
-    .replace(/\p{Cf}/gu, '')
+    .replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu, '')
     .replace(/\s+/g, ' ')
     // Joi trims before it replaces, so a removal can expose a space at either end.
     .replace(/^ | $/g, ''),

@@ -5,6 +5,7 @@ import {
   createTestUser,
   describeError,
   getBody,
+  moderateItem,
   postAsNewUsers,
   publishPost,
   ROUTE_ID,
@@ -25,11 +26,14 @@ describe('publishing', () => {
     );
   });
 
-  it.each([undefined, null, '', ' \n\t'])('rejects the text %j without a photo', async (text) => {
-    expect(describeError(await publishPost(await createTestUser(), { text }))).toBe(
-      '400 invalid_input',
-    );
-  });
+  it.each([undefined, null, '', ' \n\t', '\u200b \u3164'])(
+    'rejects the text %j without a photo',
+    async (text) => {
+      expect(describeError(await publishPost(await createTestUser(), { text }))).toBe(
+        '400 invalid_input',
+      );
+    },
+  );
 
   it.each([
     [280, 201],
@@ -126,6 +130,15 @@ describe('likes', () => {
     expect(await listFeed(await createTestUser())).toMatchObject([
       { likeCount: 1, isLiked: false },
     ]);
+  });
+
+  it('are refused for a hidden post', async () => {
+    const post = await createItem('post');
+    await moderateItem(post, 'hide');
+
+    const response = await sendRequest(await createTestUser(), 'PUT', `${post.url}/like`);
+
+    expect(describeError(response)).toBe('404 post_not_found');
   });
 
   it('are removed once when the removal is repeated', async () => {
