@@ -1,33 +1,35 @@
 // A position is `{ lat, lng }` in degrees.
 
+const { cos, hypot, PI } = Math;
+
 const EARTH_RADIUS_METERS = 6_371_000;
-const METERS_PER_DEGREE = (EARTH_RADIUS_METERS * Math.PI) / 180;
+const METERS_PER_DEGREE = (EARTH_RADIUS_METERS * PI) / 180;
 const GHANA_BOUNDS = { minLat: 4.5, maxLat: 11.2, minLng: -3.3, maxLng: 1.2 };
 const STORED_COORDINATE_DECIMALS = 3;
 
 /** Projects `position` onto a plane around `origin`. Within Ghana the error is under 0.1%. */
 function projectPosition(position, origin) {
-  const meanLatRadians = (((position.lat + origin.lat) / 2) * Math.PI) / 180;
+  const meanLatRadians = (((position.lat + origin.lat) / 2) * PI) / 180;
   return {
-    x: (position.lng - origin.lng) * Math.cos(meanLatRadians) * METERS_PER_DEGREE,
+    x: (position.lng - origin.lng) * cos(meanLatRadians) * METERS_PER_DEGREE,
     y: (position.lat - origin.lat) * METERS_PER_DEGREE,
   };
 }
 
 export function calculateDistanceMeters(fromPosition, toPosition) {
   const { x, y } = projectPosition(toPosition, fromPosition);
-  return Math.hypot(x, y);
+  return hypot(x, y);
 }
 
 export function calculateSegmentDistanceMeters(position, segmentStart, segmentEnd) {
   const point = projectPosition(position, segmentStart);
   const end = projectPosition(segmentEnd, segmentStart);
   const squaredLength = end.x ** 2 + end.y ** 2;
-  if (squaredLength === 0) return Math.hypot(point.x, point.y);
+  if (squaredLength === 0) return hypot(point.x, point.y);
 
   const projectedFraction = (point.x * end.x + point.y * end.y) / squaredLength;
   const fraction = Math.min(1, Math.max(0, projectedFraction));
-  return Math.hypot(point.x - fraction * end.x, point.y - fraction * end.y);
+  return hypot(point.x - fraction * end.x, point.y - fraction * end.y);
 }
 
 /** Returns up to `count` of `{ station, distanceMeters }`, nearest first. */

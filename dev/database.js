@@ -47,14 +47,21 @@ export function createDatabaseIfMissing(databaseUrl, template = 'template0') {
   });
 }
 
-function generateTemporaryDatabaseUrl() {
-  return replaceDatabaseName(getDevDatabaseUrl(), `trofare_test_${randomBytes(6).toString('hex')}`);
+async function createDatabaseFrom(template) {
+  const databaseName = `trofare_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), databaseName);
+  await createDatabaseIfMissing(databaseUrl, template);
+  return databaseUrl;
+}
+
+/** Creates a database with a random name and no tables, and returns its address. */
+export function createEmptyDatabase() {
+  return createDatabaseFrom('template0');
 }
 
 /** Creates a migrated database with the starter network on the dev server, and returns its address. */
 export async function createTemporaryDatabase() {
-  const databaseUrl = generateTemporaryDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl);
+  const databaseUrl = await createEmptyDatabase();
   await runWithDatabase(databaseUrl, async (database) => {
     await migrateDatabase(database.sequelize);
     await seedStarterNetwork(database);
@@ -63,10 +70,8 @@ export async function createTemporaryDatabase() {
 }
 
 /** Copies a temporary database that has no open connection, and returns the copy's address. */
-export async function copyTemporaryDatabase(sourceDatabaseUrl) {
-  const databaseUrl = generateTemporaryDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl, getDatabaseName(sourceDatabaseUrl));
-  return databaseUrl;
+export function copyTemporaryDatabase(sourceDatabaseUrl) {
+  return createDatabaseFrom(getDatabaseName(sourceDatabaseUrl));
 }
 
 export function dropTemporaryDatabase(databaseUrl) {

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import {
-  createTemporaryDatabase,
+  copyTemporaryDatabase,
   dropTemporaryDatabase,
   runWithDatabase,
 } from '../../../dev/database.js';
@@ -27,7 +27,7 @@ function countRoutes() {
 }
 
 beforeAll(async () => {
-  databaseUrl = await createTemporaryDatabase();
+  databaseUrl = await copyTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
   feedDirectory = await mkdtemp(join(tmpdir(), 'trofare-gtfs-'));
   const archive = createFeedArchive([[createStop('Market', 0), createStop('Depot', 10_000)]]);
   await writeFile(join(feedDirectory, 'feed.zip'), archive);

@@ -1,4 +1,4 @@
-import { createTemporaryDatabase, dropTemporaryDatabase } from '../../../dev/database.js';
+import { copyTemporaryDatabase, dropTemporaryDatabase } from '../../../dev/database.js';
 import { connectDatabase } from '../../config/database.js';
 import { parseFeed } from '../../importers/gtfs/feed.js';
 import { importFeed } from '../../importers/gtfs/import-feed.js';
@@ -23,7 +23,7 @@ async function readTables() {
 }
 
 beforeAll(async () => {
-  databaseUrl = await createTemporaryDatabase();
+  databaseUrl = await copyTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
   database = connectDatabase(databaseUrl);
 });
 
