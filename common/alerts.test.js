@@ -1,4 +1,9 @@
-import { buildCommuteAlert, buildSpikeAlert, listCommuteTimes } from './alerts.js';
+import {
+  buildCommuteAlert,
+  buildSpikeAlert,
+  findNextCommuteTime,
+  listCommuteTimes,
+} from './alerts.js';
 import { EMPTY_ROUTE_FARE } from './routes.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time.js';
 
@@ -26,11 +31,11 @@ const QUEUE = {
   observedAt: FRIDAY_MORNING - 45 * MINUTE_MS,
 };
 
-describe('listCommuteTimes', () => {
-  const user = { morningTime: '06:30', afternoonTime: '16:30' };
+const USER = { morningTime: '06:30', afternoonTime: '16:30' };
 
+describe('listCommuteTimes', () => {
   it('skips the weekend', () => {
-    expect(listCommuteTimes(user, 4, FRIDAY_MORNING + HOUR_MS)).toEqual([
+    expect(listCommuteTimes(USER, 4, FRIDAY_MORNING + HOUR_MS)).toEqual([
       { slot: 'afternoon', dueAt: Date.parse('2027-03-12T16:30:00Z') },
       { slot: 'morning', dueAt: Date.parse('2027-03-15T06:30:00Z') },
       { slot: 'afternoon', dueAt: Date.parse('2027-03-15T16:30:00Z') },
@@ -41,7 +46,16 @@ describe('listCommuteTimes', () => {
     [-1, 'morning'],
     [0, 'afternoon'],
   ])('%i ms from the morning time starts with the %s', (offsetMs, slot) => {
-    expect(listCommuteTimes(user, 1, FRIDAY_MORNING + offsetMs)[0].slot).toBe(slot);
+    expect(listCommuteTimes(USER, 1, FRIDAY_MORNING + offsetMs)[0].slot).toBe(slot);
+  });
+});
+
+describe('findNextCommuteTime', () => {
+  it('is Monday morning on Friday evening', () => {
+    expect(findNextCommuteTime(USER, FRIDAY_MORNING + 12 * HOUR_MS)).toEqual({
+      slot: 'morning',
+      dueAt: Date.parse('2027-03-15T06:30:00Z'),
+    });
   });
 });
 

@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { ROUTERS_BY_PATH } from '../../routes/index.js';
 import {
+  createItem,
   createTestUser,
   describeError,
   GUEST,
+  moderateItem,
   sendRequest,
   setUpTestServer,
   START_TIME,
 } from '../support/index.js';
 import { OPENAPI_DOCUMENT, OPERATIONS, validateReply } from '../support/openapi.js';
 
-setUpTestServer();
+setUpTestServer({ environment: { RATE_LIMIT_WRITES_PER_USER: 2 } });
 
 const ENDPOINTS = Object.entries(ROUTERS_BY_PATH).flatMap(([mountPath, router]) =>
   router.stack
@@ -23,6 +25,15 @@ const ENDPOINTS = Object.entries(ROUTERS_BY_PATH).flatMap(([mountPath, router]) 
     ),
 );
 const ADMIN_ENDPOINTS = ENDPOINTS.filter(({ template }) => template.startsWith('/admin'));
+
+// A suspended user can also delete their own data.
+const PRIVATE_WRITE_TEMPLATES = ['/me', '/me/push-token', '/posts/{id}/block-author'];
+const USER_WRITE_ENDPOINTS = ENDPOINTS.filter(
+  ({ method, template }) => method !== 'GET' && !/^\/(admin|auth)\//.test(template),
+);
+const PUBLIC_WRITE_ENDPOINTS = USER_WRITE_ENDPOINTS.filter(
+  ({ method, template }) => method !== 'DELETE' && !PRIVATE_WRITE_TEMPLATES.includes(template),
+);
 
 function isProtected({ method, template }) {
   if (method === 'GET') return /^\/(me|admin)(\/|$)/.test(template);
@@ -54,6 +65,26 @@ describe('guards', () => {
       '403 forbidden',
     );
   });
+
+  it.each(PUBLIC_WRITE_ENDPOINTS)(
+    'returns 403 to a suspended user for $method $template',
+    async (endpoint) => {
+      const post = await createItem('post');
+      await moderateItem(post, 'suspend-author');
+
+      expect(describeError(await callEndpoint(post.user, endpoint))).toBe('403 suspended');
+    },
+  );
+
+  it.each(USER_WRITE_ENDPOINTS)(
+    'returns 429 over the write limit for $method $template',
+    async (endpoint) => {
+      const { user } = await createItem('post');
+      await createItem('post', {}, user);
+
+      expect(describeError(await callEndpoint(user, endpoint))).toBe('429 rate_limited');
+    },
+  );
 });
 
 describe('openapi.yaml', () => {

@@ -5,6 +5,7 @@ import {
   describeError,
   getBody,
   getRouteDetail,
+  ROUTE_ID,
   sendAdminRequest,
   setUpTestServer,
 } from '../support/index.js';
@@ -30,14 +31,16 @@ it('lists the newest change in effect with the routes', async () => {
   expect((await getBody('/routes')).fareChange.percent).toBe(-7.5);
 });
 
-it('applies a future change to a cached list at midnight', async () => {
-  await postFareChange({ effectiveDate: '2027-03-11' });
-  await getBody('/routes');
+it.each(['/routes', `/routes/${ROUTE_ID}`])(
+  'applies a future change to a cached %s at midnight',
+  async (url) => {
+    await postFareChange({ effectiveDate: '2027-03-11' });
+    await getBody(url);
+    clock.setTime('2027-03-11T00:00:00Z');
 
-  clock.setTime('2027-03-11T00:00:00Z');
-
-  expect((await getBody('/routes')).fareChange.effectiveDate).toBe('2027-03-11');
-});
+    expect((await getBody(url)).fareChange.effectiveDate).toBe('2027-03-11');
+  },
+);
 
 it('marks a fare whose sample holds earlier reports, without changing it', async () => {
   await createRouteWithFares([5, 6, 7], BEFORE_CHANGE);
