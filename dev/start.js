@@ -3,7 +3,6 @@ import { migrateDatabase } from '@trofare/backend/config/migrator.js';
 import { readSettings } from '@trofare/backend/config/settings.js';
 import { seedStarterNetwork } from '@trofare/backend/seeders/starter-network.seeder.js';
 import { verifyAuthSecret } from '@trofare/backend/services/auth-secret.service.js';
-import { SetupError } from '@trofare/backend/utils/errors.js';
 import { runCommand, stopOnSignal } from '@trofare/backend/utils/run-command.js';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -27,23 +26,18 @@ async function prepareDatabase({ sequelize, models }) {
   await seedStarterNetwork({ sequelize, models });
 }
 
-async function startApi(databaseUrl) {
-  try {
-    return await startDevServer({
-      environment: {
-        ...process.env,
-        DATABASE_URL: databaseUrl,
-        MEDIA_DIRECTORY,
-        // Every interface, so that a phone on the same network reaches the API.
-        HOST: process.env.HOST || '0.0.0.0',
-        PORT: process.env.PORT || DEFAULT_PORT,
-      },
-      log: console.log,
-    });
-  } catch (error) {
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new SetupError(`Port ${error.port} is in use. Set PORT to a free port.`);
-  }
+function startApi(databaseUrl) {
+  return startDevServer({
+    environment: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY,
+      // Every interface, so that a phone on the same network reaches the API.
+      HOST: process.env.HOST || '0.0.0.0',
+      PORT: process.env.PORT || DEFAULT_PORT,
+    },
+    log: console.log,
+  });
 }
 
 function startExpo(apiPort) {

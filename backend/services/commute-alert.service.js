@@ -1,13 +1,13 @@
 import { buildCommuteAlert, COMMUTE_SLOTS, isWeekday } from '@trofare/common/alerts.js';
 import { indexById } from '@trofare/common/collections.js';
 import { DAY_MS, formatClockTime, formatIsoDate, MINUTE_MS } from '@trofare/common/time.js';
-import { Op, QueryTypes } from 'sequelize';
+import { Op } from 'sequelize';
 import { serializeRoute } from '../serializers/route.serializer.js';
 import { splitIntoBatches } from '../utils/batches.js';
 import { ALERT_TTL_MS, enqueuePushes, PUSH_BATCH_SIZE } from './push.service.js';
 import { listCurrentQueues } from './queue.service.js';
 import { listRoutes } from './route.service.js';
-import { runTransaction } from './transaction.service.js';
+import { runTransaction, selectRows } from './transaction.service.js';
 
 /** An alert that an outage delayed by more than this is not sent. */
 const MAX_DELAY_MINUTES = 15;
@@ -24,39 +24,35 @@ function listDueTimes(now) {
     .flatMap((dueAt) => COMMUTE_SLOTS.map((slot) => ({ slot, dueAt })));
 }
 
-async function listUnclaimedUserIds({ sequelize }, { slot, dueAt }) {
+async function listUnclaimedUserIds(context, { slot, dueAt }) {
   // A phone that registered after `dueAt` has already shown its local alert.
-  const users = await sequelize.query(
+  const users = await selectRows(
+    context,
     `SELECT users.id FROM users JOIN sessions ON user_id = users.id
-     WHERE ${TIME_COLUMNS[slot]} = $1 AND saved_route_id IS NOT NULL AND push_registered_at <= $2
+     WHERE ${TIME_COLUMNS[slot]} = $clockTime AND saved_route_id IS NOT NULL
+       AND push_registered_at <= $dueAt
      EXCEPT
-     SELECT user_id FROM commute_alerts WHERE date = $3 AND slot = $4`,
-    {
-      bind: [formatClockTime(dueAt), new Date(dueAt), formatIsoDate(dueAt), slot],
-      type: QueryTypes.SELECT,
-    },
+     SELECT user_id FROM commute_alerts WHERE date = $date AND slot = $slot`,
+    { clockTime: formatClockTime(dueAt), dueAt: new Date(dueAt), date: formatIsoDate(dueAt), slot },
   );
   return users.map(({ id }) => id);
 }
 
 /** Resolves to the `{ tokenHash, routeId }` of each session of the users that this call claimed. */
-function claimAlerts({ sequelize, transaction }, userIds, { slot, dueAt }) {
+function claimAlerts(scope, userIds, { slot, dueAt }) {
   // Instances insert in the same order, so they cannot deadlock.
-  return sequelize.query(
+  return selectRows(
+    scope,
     `WITH claims AS (
        INSERT INTO commute_alerts (user_id, date, slot)
-       SELECT id, $2, $3 FROM users WHERE id = ANY($1) ORDER BY id FOR KEY SHARE
+       SELECT id, $date, $slot FROM users WHERE id = ANY($userIds) ORDER BY id FOR KEY SHARE
        ON CONFLICT DO NOTHING
        RETURNING user_id
      )
      SELECT token_hash AS "tokenHash", saved_route_id AS "routeId"
      FROM claims JOIN sessions USING (user_id) JOIN users ON users.id = user_id
-     WHERE push_registered_at <= $4`,
-    {
-      bind: [userIds, formatIsoDate(dueAt), slot, new Date(dueAt)],
-      type: QueryTypes.SELECT,
-      transaction,
-    },
+     WHERE push_registered_at <= $dueAt`,
+    { userIds, date: formatIsoDate(dueAt), slot, dueAt: new Date(dueAt) },
   );
 }
 

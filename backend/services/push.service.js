@@ -1,20 +1,20 @@
 import { groupByKey } from '@trofare/common/collections.js';
 import { MINUTE_MS } from '@trofare/common/time.js';
-import { QueryTypes } from 'sequelize';
 import { JOB_NAMES } from '../config/job-queue.js';
 import { logError } from '../utils/logger.js';
 import { clearPushTokens } from './push-token.service.js';
+import { selectRows } from './transaction.service.js';
 
 export const ALERT_TTL_MS = 30 * MINUTE_MS;
 /** Bounds the memory and the duration of each query, however many alerts are due. */
 export const PUSH_BATCH_SIZE = 300;
 
 /** Returns the pg-boss options that run a call in the scope's transaction. */
-export function getJobTransactionOptions({ sequelize, transaction }) {
+export function getJobTransactionOptions(scope) {
   async function executeSql(sql, values) {
     // Sequelize rejects an undefined parameter.
     const bind = values.map((value) => value ?? null);
-    return { rows: await sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }) };
+    return { rows: await selectRows(scope, sql, bind) };
   }
   return { db: { executeSql } };
 }

@@ -1,5 +1,4 @@
 import { buildSpikeAlert } from '@trofare/common/alerts.js';
-import { QueryTypes } from 'sequelize';
 import { JOB_NAMES } from '../config/job-queue.js';
 import { splitIntoBatches } from '../utils/batches.js';
 import {
@@ -8,7 +7,7 @@ import {
   getJobTransactionOptions,
   PUSH_BATCH_SIZE,
 } from './push.service.js';
-import { runTransaction } from './transaction.service.js';
+import { runTransaction, selectRows } from './transaction.service.js';
 
 /** Adds one job to the report's transaction, so the report never waits for subscribers or the relay. */
 export async function enqueueSpikeAlert(scope, station, report) {
@@ -21,14 +20,15 @@ export async function enqueueSpikeAlert(scope, station, report) {
 }
 
 async function enqueueSpikePushes(scope, { reporterId, alert, expiresAt }) {
-  const { sequelize, transaction } = scope;
-  const sessions = await sequelize.query(
+  const sessions = await selectRows(
+    scope,
     `SELECT token_hash AS "tokenHash"
      FROM routes
      JOIN users ON saved_route_id = routes.id
      JOIN sessions ON user_id = users.id
-     WHERE origin_station_id = $1 AND users.id <> $2 AND spike_alerts AND push_token IS NOT NULL`,
-    { bind: [alert.data.stationId, reporterId], type: QueryTypes.SELECT, transaction },
+     WHERE origin_station_id = $stationId AND users.id <> $reporterId
+       AND spike_alerts AND push_token IS NOT NULL`,
+    { stationId: alert.data.stationId, reporterId },
   );
   const pushes = sessions.map(({ tokenHash }) => ({ tokenHash, alert, expiresAt }));
   for (const batch of splitIntoBatches(pushes, PUSH_BATCH_SIZE)) await enqueuePushes(scope, batch);

@@ -1,16 +1,16 @@
-import { QueryTypes } from 'sequelize';
 import { NETWORK_LOCK_NAME } from '../../services/admin/network-change.service.js';
-import { acquireAdvisoryLock } from '../../services/transaction.service.js';
+import { acquireAdvisoryLock, selectRows } from '../../services/transaction.service.js';
 import { planImport } from './plan.js';
 
-async function readNetwork({ sequelize, models, transaction }) {
+async function readNetwork(scope) {
+  const { models, transaction } = scope;
   const options = { order: ['id'], paranoid: false, raw: true, transaction };
   return {
     stations: await models.Station.findAll(options),
     routes: await models.Route.findAll({ ...options, attributes: ['id', 'label', 'deletedAt'] }),
-    importedTerminals: await sequelize.query(
+    importedTerminals: await selectRows(
+      scope,
       'SELECT name, lat, lng, station_id AS "stationId" FROM imported_terminals',
-      { type: QueryTypes.SELECT, transaction },
     ),
   };
 }
