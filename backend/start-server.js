@@ -27,7 +27,7 @@ export async function startServer({ settings, clock, logger, gateways }) {
   const jobQueue = gateways.push ? await startJobQueue({ settings, logger }) : null;
 
   const httpServer = createServer((req, res) => app(req, res));
-  const { io, closeSocketServer } = createSocketServer({
+  const socketServer = createSocketServer({
     httpServer,
     databaseUrl: settings.DATABASE_URL,
     logger,
@@ -39,9 +39,9 @@ export async function startServer({ settings, clock, logger, gateways }) {
     gateways,
     sequelize,
     models,
-    io,
+    io: socketServer.io,
     jobQueue,
-    cache: createCache({ io, clock }),
+    cache: createCache(socketServer, clock),
     locks: new AsyncLock({ maxPending: Infinity, timeout: ACQUIRE_TIMEOUT_MS }),
     rateLimiters: createRateLimiters({ settings, sequelize }),
   };
@@ -57,7 +57,7 @@ export async function startServer({ settings, clock, logger, gateways }) {
   async function stopServer() {
     const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await stopScheduledJobs();
-    await Promise.all([closeSocketServer(), stopPushWorker?.()]);
+    await Promise.all([socketServer.closeSocketServer(), stopPushWorker?.()]);
     clearTimeout(shutdownTimer);
     await jobQueue?.stop();
     await sequelize.close();

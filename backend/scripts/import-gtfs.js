@@ -5,6 +5,7 @@ import { parseFeed } from '../importers/gtfs/feed.js';
 import { importFeed } from '../importers/gtfs/import-feed.js';
 import { formatReport } from '../importers/gtfs/report.js';
 import { SetupError } from '../utils/errors.js';
+import { notifyRunningServers } from './notify-running-servers.js';
 import { runDatabaseCommand } from './run-database-command.js';
 
 const DRY_RUN_FLAG = '--dry-run';
@@ -22,10 +23,11 @@ function parseArguments(args, environment) {
   };
 }
 
-await runDatabaseCommand(async (database) => {
+await runDatabaseCommand(async (database, databaseUrl) => {
   const { filePath, isDryRun } = parseArguments(process.argv.slice(2), process.env);
   await assertDatabaseMigrated(database.sequelize);
   const feed = parseFeed(await readArchiveFile(filePath));
   const plan = await importFeed(database, feed, { isDryRun });
   console.log(formatReport(plan, { isDryRun }));
+  if (!isDryRun) await notifyRunningServers(databaseUrl);
 });

@@ -10,24 +10,17 @@ import { recountFlags } from './flag.service.js';
 import { recountConfirmations } from './incident.service.js';
 import { getItemModel } from './item.service.js';
 import { deleteOwnerlessPhotos } from './photo.service.js';
-import { acquireAdvisoryLock, lockRows, runUserTransaction } from './transaction.service.js';
-
-/** Returns the distinct values of `column` in the user's rows of `model`. */
-async function listReferencedIds({ transaction }, model, column, userId) {
-  const rows = await model.findAll({
-    attributes: [column],
-    where: { userId },
-    group: [column],
-    raw: true,
-    transaction,
-  });
-  return rows.map((row) => row[column]);
-}
+import {
+  acquireAdvisoryLock,
+  listReferencedIds,
+  lockRows,
+  runUserTransaction,
+} from './transaction.service.js';
 
 /** Returns the affected routes. */
 async function deleteFareReports(scope, userId) {
   const { models, transaction } = scope;
-  const routeIds = await listReferencedIds(scope, models.FareReport, 'routeId', userId);
+  const routeIds = await listReferencedIds(models.FareReport, 'routeId', userId, transaction);
   const routes = await lockRows(scope, models.Route, routeIds);
   await models.FareReport.destroy({ where: { userId }, transaction });
   for (const route of routes) {
@@ -41,10 +34,10 @@ async function deleteFareReports(scope, userId) {
 async function deleteConfirmations(scope, userId) {
   const { models, transaction, now } = scope;
   const incidentIds = await listReferencedIds(
-    scope,
     models.IncidentConfirmation,
     'incidentId',
     userId,
+    transaction,
   );
   const incidents = await lockRows(scope, models.Incident, incidentIds);
   const activeIncidents = incidents.filter(({ expiresAt }) => expiresAt > now);
@@ -70,10 +63,10 @@ async function deleteUserRows(scope, user) {
   const routes = await deleteFareReports(scope, user.id);
   const confirmedIncidents = await deleteConfirmations(scope, user.id);
   await deleteFlags(scope, user.id);
-  const likedPostIds = await listReferencedIds(scope, models.Like, 'postId', user.id);
+  const likedPostIds = await listReferencedIds(models.Like, 'postId', user.id, transaction);
   await models.Post.decrement('likeCount', { where: { id: likedPostIds }, transaction });
 
-  const stationIds = await listReferencedIds(scope, models.QueueReport, 'stationId', user.id);
+  const stationIds = await listReferencedIds(models.QueueReport, 'stationId', user.id, transaction);
   const ownIncidents = await models.Incident.findAll({
     where: { userId: user.id, expiresAt: { [Op.gt]: now } },
     transaction,

@@ -19,6 +19,6 @@ export async function flagDepartureDelay(context, departureId) {
     throw new ApiError(409, 'delay_window_closed', message);
   }
   await departure.update({ delayedFlagAt: now });
-  publishChangedDeparture(context, departure);
+  await publishChangedDeparture(context, departure);
   return departure;
 }

@@ -1,6 +1,7 @@
 // Publishes a committed change: invalidates the cached replies that hold it, then emits its event.
 import { isIncidentExpired, isIncidentOnRoute } from '@trofare/common/incidents.js';
 import { getRouteRoom, getStationRoom, INCIDENTS_ROOM } from '@trofare/common/rooms.js';
+import { Op } from 'sequelize';
 import { serializeDeparture } from '../serializers/network.serializer.js';
 import {
   serializeFareReport,
@@ -10,15 +11,26 @@ import {
 } from '../serializers/report.serializer.js';
 import { serializeRouteWithRange } from '../serializers/route.serializer.js';
 import { CACHE_KEYS, getRouteCacheKey, getStationCacheKey } from '../utils/cache.js';
+import { refreshExpiredFare } from './fare-summary.service.js';
 import { findCurrentFareChange, loadNetwork } from './network.service.js';
 import { findStationQueue } from './queue.service.js';
+import { getRow, listReferencedIds } from './transaction.service.js';
+
+async function publishEvent({ cache, io }, { cacheKeys, rooms, eventName, payload }) {
+  // Only the reply waits for the other instances. The event reaches each after the invalidation.
+  const invalidationPromise = cache.invalidateKeys(cacheKeys);
+  io.to(rooms).emit(eventName, payload);
+  await invalidationPromise;
+}
 
 async function publishFareEvent(context, eventName, route, extraFields) {
-  context.cache.invalidateKeys([CACHE_KEYS.routes, getRouteCacheKey(route.id)]);
   const fareChange = await findCurrentFareChange(context);
-  context.io
-    .to(getRouteRoom(route.id))
-    .emit(eventName, { route: serializeRouteWithRange(route, fareChange), ...extraFields });
+  await publishEvent(context, {
+    cacheKeys: [CACHE_KEYS.routes, getRouteCacheKey(route.id)],
+    rooms: [getRouteRoom(route.id)],
+    eventName,
+    payload: { route: serializeRouteWithRange(route, fareChange), ...extraFields },
+  });
 }
 
 export function publishNewFareReport(context, { route, report, user }) {
@@ -32,9 +44,13 @@ export function publishChangedFare(context, route) {
 }
 
 async function publishQueueEvent(context, eventName, stationId, extraFields) {
-  context.cache.invalidateKeys([CACHE_KEYS.queues, getStationCacheKey(stationId)]);
   const queue = serializeQueue(await findStationQueue(context, stationId));
-  context.io.to(getStationRoom(stationId)).emit(eventName, { stationId, queue, ...extraFields });
+  await publishEvent(context, {
+    cacheKeys: [CACHE_KEYS.queues, getStationCacheKey(stationId)],
+    rooms: [getStationRoom(stationId)],
+    eventName,
+    payload: { stationId, queue, ...extraFields },
+  });
 }
 
 export async function publishNewQueueReport(context, { report, user, isSpike }) {
@@ -47,17 +63,23 @@ export function publishChangedQueue(context, stationId) {
   return publishQueueEvent(context, 'queue:changed', stationId);
 }
 
-async function publishIncidentEvent(context, eventName, incident, payload) {
-  context.cache.invalidateKeys([CACHE_KEYS.incidentRows, CACHE_KEYS.incidents]);
+/** Resolves to the `{ cacheKeys, rooms }` that show `incident`. */
+async function findIncidentTargets(context, incident) {
   const { routes, stationsById } = await loadNetwork(context);
   const routeIds = routes
     .filter((route) => isIncidentOnRoute(incident, route, stationsById))
     .map(({ id }) => id);
-  context.cache.invalidateKeys(routeIds.map(getRouteCacheKey));
+  const stationRooms = incident.stationId ? [getStationRoom(incident.stationId)] : [];
 
-  const rooms = [INCIDENTS_ROOM, ...routeIds.map(getRouteRoom)];
-  if (incident.stationId) rooms.push(getStationRoom(incident.stationId));
-  context.io.to(rooms).emit(eventName, payload);
+  return {
+    cacheKeys: [CACHE_KEYS.incidentRows, CACHE_KEYS.incidents, ...routeIds.map(getRouteCacheKey)],
+    rooms: [INCIDENTS_ROOM, ...routeIds.map(getRouteRoom), ...stationRooms],
+  };
+}
+
+async function publishIncidentEvent(context, eventName, incident, payload) {
+  const targets = await findIncidentTargets(context, incident);
+  await publishEvent(context, { ...targets, eventName, payload });
 }
 
 export async function publishNewIncident(context, { report, user }) {
@@ -74,15 +96,41 @@ export function publishChangedIncident(context, incident) {
   return publishIncidentEvent(context, 'incident:changed', incident, { incidentId: incident.id });
 }
 
-export function publishChangedDeparture({ cache, io }, departure) {
-  cache.invalidateKeys([CACHE_KEYS.departures]);
-  io.to(getStationRoom(departure.fromStationId)).emit('departure:changed', {
-    departure: serializeDeparture(departure),
+/** `kind` is `fare`, `queue` or `incident`. */
+export async function publishChangedReport(context, kind, report) {
+  if (kind === 'queue') return publishChangedQueue(context, report.stationId);
+  if (kind === 'incident') return publishChangedIncident(context, report);
+
+  const route = await getRow(context.models.Route, report.routeId, { paranoid: false });
+  return publishChangedFare(context, await refreshExpiredFare(context, route));
+}
+
+/** Invalidates the report lists that show the nickname and level of `userId`. No event follows. */
+export async function publishChangedAuthor({ models, cache, clock }, userId) {
+  const routeIds = await listReferencedIds(models.FareReport, 'routeId', userId);
+  const stationIds = await listReferencedIds(models.QueueReport, 'stationId', userId);
+  const incidents = await models.Incident.findAll({
+    where: { userId, expiresAt: { [Op.gt]: clock.now() } },
+  });
+
+  const cacheKeys = [...routeIds.map(getRouteCacheKey), ...stationIds.map(getStationCacheKey)];
+  for (const incident of incidents) {
+    cacheKeys.push(...(await findIncidentTargets({ models, cache }, incident)).cacheKeys);
+  }
+  await cache.invalidateKeys([...new Set(cacheKeys)]);
+}
+
+export function publishChangedDeparture(context, departure) {
+  return publishEvent(context, {
+    cacheKeys: [CACHE_KEYS.departures],
+    rooms: [getStationRoom(departure.fromStationId)],
+    eventName: 'departure:changed',
+    payload: { departure: serializeDeparture(departure) },
   });
 }
 
 /** Publishes a change to stations, routes, the timetable or the national fare changes. */
-export function publishChangedNetwork({ cache, io }) {
-  cache.invalidateAll();
+export async function publishChangedNetwork({ cache, io }) {
+  await cache.invalidateAll();
   io.emit('network:changed');
 }

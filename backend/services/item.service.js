@@ -3,11 +3,7 @@
 import { MODEL_NAMES_BY_ITEM_KIND } from '../models/shared-definitions.js';
 import { ApiError } from '../utils/errors.js';
 import { reevaluateRouteOutliers } from './corroboration.service.js';
-import {
-  publishChangedFare,
-  publishChangedIncident,
-  publishChangedQueue,
-} from './event.service.js';
+import { publishChangedReport } from './event.service.js';
 import { recalculateFareSummary } from './fare-summary.service.js';
 import { deleteOwnerlessPhotos } from './photo.service.js';
 import { forfeitPoints } from './point.service.js';
@@ -33,7 +29,7 @@ export async function changeItem(context, { kind, id, authorId }, applyChange) {
     throw new ApiError(403, 'forbidden', `only its author can change ${kind} ${id}`);
   }
 
-  const { item, author, route } = await runUserTransaction(
+  const { item, author } = await runUserTransaction(
     context,
     // The item is deleted with its author, who may not be the caller.
     { userId, createMissingUserError: () => createRowNotFoundError(model, id) },
@@ -48,13 +44,11 @@ export async function changeItem(context, { kind, id, authorId }, applyChange) {
         await reevaluateRouteOutliers(scope, routeId);
         await recalculateFareSummary(scope, fareRoute);
       }
-      return { ...lockedRows, route: fareRoute };
+      return lockedRows;
     },
   );
 
-  if (kind === 'fare') await publishChangedFare(context, route);
-  if (kind === 'queue') await publishChangedQueue(context, item.stationId);
-  if (kind === 'incident') await publishChangedIncident(context, item);
+  if (kind !== 'post') await publishChangedReport(context, kind, item);
   return { item, author };
 }
 

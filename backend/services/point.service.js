@@ -1,10 +1,16 @@
-import { calculateAward, POINT_COOLDOWN_MS } from '@trofare/common/points.js';
+import { calculateAward, calculateLevel, POINT_COOLDOWN_MS } from '@trofare/common/points.js';
 import { getDayStart, getWeekStart } from '@trofare/common/time.js';
+import { publishChangedAuthor } from './event.service.js';
 import { selectRows } from './transaction.service.js';
 
 /** `user` must be locked. `earnedAt` decides whether the change belongs to the current week. */
-async function addUserPoints({ transaction, now }, user, pointDelta, earnedAt) {
+async function addUserPoints(scope, user, pointDelta, earnedAt) {
   if (pointDelta === 0) return;
+
+  const { transaction, now } = scope;
+  if (calculateLevel(user.points + pointDelta) !== calculateLevel(user.points)) {
+    transaction.afterCommit(() => publishChangedAuthor(scope, user.id));
+  }
 
   const weekStart = getWeekStart(now);
   const weeklyDelta = earnedAt >= weekStart ? pointDelta : 0;

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@trofare/common/time.js';
 import { MODEL_NAMES_BY_ITEM_KIND } from '../models/shared-definitions.js';
 import { ApiError } from '../utils/errors.js';
+import { publishChangedReport } from './event.service.js';
 import { awardPoints } from './point.service.js';
 import { runUserTransaction } from './transaction.service.js';
 
@@ -22,11 +23,11 @@ async function findEarlierResult({ models, transaction }, { kind, id, userId }) 
  * of its cooldown key. `insertReport(scope, sharedValues)` inserts the row and resolves to
  * `{ report }` plus anything its caller needs. Resolves to that with `award`, `user` and `isNew`.
  */
-export function submitReport(context, { kind, userId, targetId, input }, insertReport) {
+export async function submitReport(context, { kind, userId, targetId, input }, insertReport) {
   const { id, ageSeconds } = input;
   const targetKey = targetId && `${kind}:${targetId}`;
 
-  return runUserTransaction(context, { userId, targetKey }, async (scope, user) => {
+  const result = await runUserTransaction(context, { userId, targetKey }, async (scope, user) => {
     const earlierResult = await findEarlierResult(scope, { kind, id, userId });
     if (earlierResult) return { ...earlierResult, user, isNew: false };
 
@@ -39,4 +40,8 @@ export function submitReport(context, { kind, userId, targetId, input }, insertR
     const award = await awardPoints(scope, user, { kind, targetId, report: insertResult.report });
     return { ...insertResult, award, user, isNew: true };
   });
+
+  // The earlier request may have failed between its commit and its publication.
+  if (!result.isNew) await publishChangedReport(context, kind, result.report);
+  return result;
 }

@@ -9,7 +9,7 @@ export function runTransaction(context, runInScope) {
   );
 }
 
-/** Runs `sql` in the scope's transaction, if there is one. `bind` holds its `$name` parameters. */
+/** Runs `sql` in the scope's transaction, if there is one. `bind` holds its parameters. */
 export function selectRows({ sequelize, transaction }, sql, bind) {
   return sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT });
 }
@@ -24,6 +24,18 @@ export async function getRow(model, id, options) {
   const row = await model.findByPk(id, options);
   if (!row) throw createRowNotFoundError(model, id);
   return row;
+}
+
+/** Returns the distinct values of `column` in the user's rows of `model`. */
+export async function listReferencedIds(model, column, userId, transaction) {
+  const rows = await model.findAll({
+    attributes: [column],
+    where: { userId },
+    group: [column],
+    raw: true,
+    transaction,
+  });
+  return rows.map((row) => row[column]);
 }
 
 /** Like getRow, and locks the row. The lock does not block inserts that reference the row. */
@@ -67,7 +79,8 @@ export function runUserTransaction(
     runTransaction(context, async (scope) => {
       const [user] = await lockRows(scope, scope.models.User, [userId]);
       if (!user) throw createMissingUserError();
-      return runInScope(scope, user);
+      // Read after the lock, so that one user's writes never go back to an earlier day or week.
+      return runInScope({ ...scope, now: context.clock.now() }, user);
     }),
   );
 }

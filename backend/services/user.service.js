@@ -2,6 +2,7 @@ import { UniqueConstraintError } from 'sequelize';
 import { ApiError, createUnauthorizedError } from '../utils/errors.js';
 import { createAuthSubject } from '../utils/hashes.js';
 import { generateNickname } from '../utils/nicknames.js';
+import { publishChangedAuthor } from './event.service.js';
 import { lockRow, runUserTransaction } from './transaction.service.js';
 
 const MAX_NICKNAME_DIGIT_COUNT = 7;
@@ -43,8 +44,7 @@ export async function updateUser(context, { userId, isSuspended }, changes) {
   const updatedUser = await runUserTransaction(context, { userId }, (scope, user) =>
     saveUserChanges(scope, user, changes),
   );
-  // Cached report lists hold their authors' names.
-  if (changes.displayName) context.cache.invalidateAll();
+  if (changes.displayName) await publishChangedAuthor(context, userId);
   return updatedUser;
 }
 

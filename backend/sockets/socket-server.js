@@ -24,5 +24,6 @@ export function createSocketServer({ httpServer, databaseUrl, logger }) {
     await pool.end();
   }
 
-  return { io, closeSocketServer };
+  const { listenerEvents, waitForPublishes } = pool;
+  return { io, listenerEvents, waitForPublishes, closeSocketServer };
 }

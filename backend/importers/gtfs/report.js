@@ -26,7 +26,7 @@ function formatSkippedRoute({ feedRouteId, reason }) {
 function formatOutcome({ newStations, newRoutes }, isDryRun) {
   if (isDryRun) return 'Dry run: nothing was saved.';
   if (newStations.length === 0 && newRoutes.length === 0) return 'The network is unchanged.';
-  return 'Saved. Running servers show the changes within 30 seconds.';
+  return 'The changes are saved.';
 }
 
 /** Lists what `plan` creates, matches and skips. The totals come last, where a terminal shows them. */

@@ -7,6 +7,7 @@ import {
   createItem,
   createTestUser,
   describeError,
+  getBody,
   postFareReport,
   registerCleanup,
   requestCode,
@@ -102,6 +103,35 @@ it.each(['INSERT INTO "point_events"', 'COMMIT'])(
     expect(response.body.user.points).toBe(10);
   },
 );
+
+describe('a cached route detail', () => {
+  async function getInstanceFare() {
+    return (await getBody(`/routes/${ROUTE_ID}`, instance)).route.currentFare;
+  }
+
+  it('shows a retried report whose first commit lost its reply', async () => {
+    const report = { id: randomUUID(), amount: 6 };
+    await getInstanceFare();
+    proxy.dropReplyTo('COMMIT');
+    await postFareReport(user, report).expect(503);
+    proxy.clearFaults();
+
+    await postFareReport(user, report).expect(200);
+
+    expect(await getInstanceFare()).toBe(6);
+  });
+
+  it("shows another instance's report while the listening connection is down", async () => {
+    proxy.dropAllConnections();
+    await sendRequest(instance, 'GET', '/health').expect(503);
+    proxy.dropConnectionAt('LISTEN');
+    await getInstanceFare();
+
+    await createItem('fare', { amount: 6 });
+
+    expect(await getInstanceFare()).toBe(6);
+  });
+});
 
 describe('when the database stops answering', () => {
   it('returns 503 to more requests than the pool has connections', async () => {

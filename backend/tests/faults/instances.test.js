@@ -61,6 +61,20 @@ describe('a second instance', () => {
     expect(await bodyPromise).toEqual(await getBody(url));
   });
 
+  it('invalidates 1,000 keys before it delivers the next event', async () => {
+    const socket = await subscribeToRooms([], instance);
+    const keys = Array.from({ length: 1000 }, (_value, index) => `routes/${index}`);
+    const getValue = (value) =>
+      instance.context.cache.getValue(keys.at(-1), async () => ({ value }));
+    await getValue('old');
+    const valuePromise = waitForEvent(socket, 'marker').then(() => getValue('new'));
+
+    testServer.context.cache.invalidateKeys(keys);
+    testServer.context.io.emit('marker');
+
+    expect(await valuePromise).toBe('new');
+  });
+
   it('shares the rate limits', async () => {
     await Promise.all(Array.from({ length: 5 }, () => requestCode('ama@trofare.test')));
 

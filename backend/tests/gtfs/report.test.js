@@ -44,7 +44,7 @@ Routes created: 1
 Routes matched: 1
 Routes skipped: 1
 
-Saved. Running servers show the changes within 30 seconds.`);
+The changes are saved.`);
 });
 
 it('marks a station whose coordinates are swapped as outside Ghana', () => {

@@ -13,6 +13,7 @@ import {
   setUpTestServer,
   testServer,
 } from '../support/index.js';
+import { runWithRowLocked, waitForBlockedQueries } from '../support/row-locks.js';
 
 setUpTestServer();
 
@@ -176,6 +177,20 @@ describe('weekly points', () => {
     clock.setTime(timestamp);
 
     expect(await getAccount(user)).toMatchObject({ points: 10, weeklyPoints });
+  });
+
+  it("include a report that waited for its user's lock until Monday", async () => {
+    const user = await createTestUser();
+    let responsePromise;
+
+    await runWithRowLocked('User', user.id, async () => {
+      // A supertest request is sent when its `then` is called.
+      responsePromise = postFareReport(user).then();
+      await waitForBlockedQueries(1);
+      clock.setTime(NEXT_MONDAY);
+    });
+
+    expect((await responsePromise).body.user.weeklyPoints).toBe(10);
   });
 
   it("are not reduced by deleting last week's report", async () => {

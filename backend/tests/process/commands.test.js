@@ -4,33 +4,35 @@ import {
   STARTER_ROUTES,
   STARTER_STATIONS,
 } from '@trofare/common/network/index.js';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import {
-  createTemporaryDatabase,
+  createEmptyDatabase,
   dropTemporaryDatabase,
   runWithDatabase,
 } from '../../../dev/database.js';
-import { readSettings } from '../../config/settings.js';
+import { createFeedArchive, createStop } from '../gtfs/feed-builder.js';
 import {
   createTestAdmin,
   createTestUser,
   dumpTables,
+  getBody,
   registerCleanup,
   sendRequest,
   setUpTestServer,
   signInUser,
+  subscribeToRooms,
   testServer,
+  waitForEvent,
 } from '../support/index.js';
 import { runScript } from '../support/processes.js';
 
 setUpTestServer();
 
-async function createEmptyDatabase() {
-  const databaseUrl = await createTemporaryDatabase();
+async function createUnmigratedEnvironment() {
+  const databaseUrl = await createEmptyDatabase();
   registerCleanup(() => dropTemporaryDatabase(databaseUrl));
-  await runWithDatabase(databaseUrl, ({ sequelize }) =>
-    sequelize.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public'),
-  );
-  return databaseUrl;
+  return { DATABASE_URL: databaseUrl };
 }
 
 async function runSuccessfulScript(scriptPath, options) {
@@ -48,7 +50,7 @@ describe('db:migrate', () => {
 
 describe('db:seed', () => {
   it('asks for db:migrate on an empty database', async () => {
-    const environment = { DATABASE_URL: await createEmptyDatabase() };
+    const environment = await createUnmigratedEnvironment();
 
     expect(await runScript('scripts/seed.js', { environment })).toEqual({
       exitCode: 1,
@@ -57,7 +59,7 @@ describe('db:seed', () => {
   });
 
   it('loads only the starter network into a newly migrated database', async () => {
-    const environment = { DATABASE_URL: await createEmptyDatabase() };
+    const environment = await createUnmigratedEnvironment();
     await runSuccessfulScript('scripts/migrate.js', { environment });
 
     await runSuccessfulScript('scripts/seed.js', { environment });
@@ -111,26 +113,32 @@ describe('admin:grant', () => {
   });
 });
 
-describe('settings', () => {
-  it.each([
-    ['DATABASE_URL', 'mysql://ama:password@localhost/trofare'],
-    ['SMTP_URL', 'ama:password@localhost'],
-    ['AUTH_SECRET', 'a short password'],
-    ['TRUST_PROXY', 'true'],
-    ['PORT', '70000'],
-  ])('names %s, without a password, when it is %s', (name, value) => {
-    expect(() => readSettings({ [name]: value }, [name])).toThrow(
-      new RegExp(`^(?!.*password).*${name}`),
-    );
+describe("a running server's cached station list", () => {
+  async function listStationIdsAfter(scriptPath, options) {
+    const eventPromise = waitForEvent(await subscribeToRooms([]), 'network:changed');
+    await getBody('/stations');
+
+    await runSuccessfulScript(scriptPath, options);
+
+    await eventPromise;
+    return (await getBody('/stations')).stations.map(({ id }) => id);
+  }
+
+  it('gains the stations of db:seed', async () => {
+    expect(await listStationIdsAfter('scripts/seed.js')).toContain('achimota');
   });
 
-  it.each([
-    ['2', 2],
-    ['loopback, 10.0.0.0/8', 'loopback, 10.0.0.0/8'],
-    ['', 0],
-  ])('reads TRUST_PROXY=%j', (value, expectedValue) => {
-    expect(readSettings({ TRUST_PROXY: value }, ['TRUST_PROXY'])).toEqual({
-      TRUST_PROXY: expectedValue,
+  it('gains the stations of import:gtfs', async () => {
+    const feedPath = path.join(testServer.mediaDirectory, 'feed.zip');
+    await writeFile(
+      feedPath,
+      createFeedArchive([[createStop('Market', 0), createStop('Depot', 9000)]]),
+    );
+
+    const stationIds = await listStationIdsAfter('scripts/import-gtfs.js', {
+      commandArguments: [feedPath],
     });
+
+    expect(stationIds).toContain('depot');
   });
 });

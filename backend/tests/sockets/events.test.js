@@ -81,10 +81,12 @@ describe.each([
     ]);
   });
 
-  it('emits nothing when it is repeated', async () => {
+  it('emits a change instead of a new report when it is repeated', async () => {
     const { user, id } = await createItem(kind);
 
-    expect(await recordEvents([room], () => ITEM_KINDS[kind].postItem(user, { id }))).toEqual([]);
+    expect(await recordEvents([room], () => ITEM_KINDS[kind].postItem(user, { id }))).toMatchObject(
+      [{ name: `${kind}:changed` }],
+    );
   });
 
   it('emits nothing to unrelated rooms', async () => {

@@ -13,13 +13,17 @@ function connectToDatabase() {
 export async function startDatabaseProxy() {
   let shouldDropConnection = () => false;
   let shouldStallConnection = () => false;
+  let shouldDropReply = () => false;
   const stalledSockets = [];
+  const receivedMessages = [];
 
   const { port, sockets } = await startTcpServer((socket) => {
     const databaseSocket = connectToDatabase();
     pipeline(databaseSocket, socket, () => socket.destroy());
     socket.on('close', () => databaseSocket.destroy());
     socket.on('data', (message) => {
+      receivedMessages.push(message);
+      if (shouldDropReply(message)) databaseSocket.prependListener('data', () => socket.destroy());
       if (shouldStallConnection(message)) {
         databaseSocket.cork();
         stalledSockets.push(databaseSocket);
@@ -35,6 +39,7 @@ export async function startDatabaseProxy() {
 
   return {
     databaseUrl: proxyUrl.href,
+    hasReceived: (text) => receivedMessages.some((message) => message.includes(text)),
 
     /** Drops every connection, new ones included. */
     dropAllConnections() {
@@ -45,6 +50,11 @@ export async function startDatabaseProxy() {
     /** Drops a connection instead of forwarding a query that contains `sql`. */
     dropConnectionAt(sql) {
       shouldDropConnection = (message) => message.includes(sql);
+    },
+
+    /** Forwards a query that contains `sql`, and drops its connection instead of the reply. */
+    dropReplyTo(sql) {
+      shouldDropReply = (message) => message.includes(sql);
     },
 
     /** Keeps connections open and forwards no query. */
@@ -58,6 +68,7 @@ export async function startDatabaseProxy() {
 
     clearFaults() {
       shouldDropConnection = () => false;
+      shouldDropReply = () => false;
       shouldStallConnection = () => false;
       for (const socket of stalledSockets.splice(0)) socket.uncork();
     },

@@ -3,14 +3,18 @@ import { ROUTE_ID } from './database.js';
 import { testServer } from './server.js';
 import { waitUntil } from './wait.js';
 
-/** Calls `runAction` while ROUTE_ID is locked, which keeps a write to it in progress. */
-export function runWithRouteLocked(runAction) {
+/** Calls `runAction` while a row is locked, which keeps a write to it in progress. */
+export function runWithRowLocked(modelName, id, runAction) {
   return runWithDatabase(testServer.databaseUrl, ({ sequelize, models }) =>
     sequelize.transaction(async (transaction) => {
-      await models.Route.findByPk(ROUTE_ID, { transaction, lock: true });
+      await models[modelName].findByPk(id, { transaction, lock: true });
       return runAction();
     }),
   );
+}
+
+export function runWithRouteLocked(runAction) {
+  return runWithRowLocked('Route', ROUTE_ID, runAction);
 }
 
 export function waitForBlockedQueries(queryCount) {

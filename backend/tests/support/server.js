@@ -62,7 +62,7 @@ export function setUpTestServer(options = {}) {
     clock.setTime(START_TIME);
     mailGateway.sentMails.length = 0;
     await resetDatabase(testServer.context);
-    testServer.context.cache.invalidateAll();
+    await testServer.context.cache.invalidateAll();
   });
 
   afterEach(async () => {
