@@ -37,9 +37,9 @@ function renderScreenLayout({ children }) {
   );
 }
 
-function renderScreens(componentsByName) {
-  return Object.entries(componentsByName).map(([name, component]) => (
-    <Stack.Screen key={name} name={name} component={component} />
+function renderScreens(loadersByName) {
+  return Object.entries(loadersByName).map(([name, loadComponent]) => (
+    <Stack.Screen key={name} name={name} getComponent={loadComponent} />
   ));
 }
 

@@ -1,31 +1,24 @@
-import { DepartureFormScreen } from '../screens/admin/departures/DepartureFormScreen';
-import { DepartureListScreen } from '../screens/admin/departures/DepartureListScreen';
-import { FareChangeFormScreen } from '../screens/admin/fare-changes/FareChangeFormScreen';
-import { FareChangeListScreen } from '../screens/admin/fare-changes/FareChangeListScreen';
-import { AdminScreen } from '../screens/admin/hub/AdminScreen';
-import { RailLineFormScreen } from '../screens/admin/rail-lines/RailLineFormScreen';
-import { RailLineListScreen } from '../screens/admin/rail-lines/RailLineListScreen';
-import { ReviewScreen } from '../screens/admin/review/ReviewScreen';
-import { RouteFormScreen } from '../screens/admin/routes/RouteFormScreen';
-import { RouteListScreen } from '../screens/admin/routes/RouteListScreen';
-import { StationFormScreen } from '../screens/admin/stations/StationFormScreen';
-import { StationListScreen } from '../screens/admin/stations/StationListScreen';
-import { StationUsageScreen } from '../screens/admin/stations/StationUsageScreen';
-import { SuspensionListScreen } from '../screens/admin/suspensions/SuspensionListScreen';
-
 export const ADMIN_SCREENS = {
-  Admin: AdminScreen,
-  AdminDepartureForm: DepartureFormScreen,
-  AdminDepartures: DepartureListScreen,
-  AdminFareChangeForm: FareChangeFormScreen,
-  AdminFareChanges: FareChangeListScreen,
-  AdminRailLineForm: RailLineFormScreen,
-  AdminRailLines: RailLineListScreen,
-  AdminReview: ReviewScreen,
-  AdminRouteForm: RouteFormScreen,
-  AdminRoutes: RouteListScreen,
-  AdminStationForm: StationFormScreen,
-  AdminStationUsage: StationUsageScreen,
-  AdminStations: StationListScreen,
-  AdminSuspensions: SuspensionListScreen,
+  Admin: () => require('../screens/admin/hub/AdminScreen').AdminScreen,
+  AdminDepartureForm: () =>
+    require('../screens/admin/departures/DepartureFormScreen').DepartureFormScreen,
+  AdminDepartures: () =>
+    require('../screens/admin/departures/DepartureListScreen').DepartureListScreen,
+  AdminFareChangeForm: () =>
+    require('../screens/admin/fare-changes/FareChangeFormScreen').FareChangeFormScreen,
+  AdminFareChanges: () =>
+    require('../screens/admin/fare-changes/FareChangeListScreen').FareChangeListScreen,
+  AdminRailLineForm: () =>
+    require('../screens/admin/rail-lines/RailLineFormScreen').RailLineFormScreen,
+  AdminRailLines: () =>
+    require('../screens/admin/rail-lines/RailLineListScreen').RailLineListScreen,
+  AdminReview: () => require('../screens/admin/review/ReviewScreen').ReviewScreen,
+  AdminRouteForm: () => require('../screens/admin/routes/RouteFormScreen').RouteFormScreen,
+  AdminRoutes: () => require('../screens/admin/routes/RouteListScreen').RouteListScreen,
+  AdminStationForm: () => require('../screens/admin/stations/StationFormScreen').StationFormScreen,
+  AdminStationUsage: () =>
+    require('../screens/admin/stations/StationUsageScreen').StationUsageScreen,
+  AdminStations: () => require('../screens/admin/stations/StationListScreen').StationListScreen,
+  AdminSuspensions: () =>
+    require('../screens/admin/suspensions/SuspensionListScreen').SuspensionListScreen,
 };
