@@ -115,7 +115,11 @@ describe.each([
     fc.assert(
       fc.property(tripArbitrary, (trip) => {
         const { stations, routes, originStationId, destStationId } = trip;
-        const hasLeg = (fromId, toId) => routes.some((route) => servesPair(route, fromId, toId));
+        const outerRoutes = routes.filter((route) =>
+          listRouteStationIds(route).some((id) => id === originStationId || id === destStationId),
+        );
+        const hasLeg = (fromId, toId) =>
+          outerRoutes.some((route) => servesPair(route, fromId, toId));
         fc.pre(originStationId !== destStationId);
         fc.pre(stations.some(({ id }) => hasLeg(originStationId, id) && hasLeg(id, destStationId)));
 

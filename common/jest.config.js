@@ -2,4 +2,9 @@
 // a rule that reads the local clock fails its tests.
 process.env.TZ = 'Pacific/Chatham';
 
-export default { transform: {}, setupFiles: ['./jest.setup.js'] };
+export default {
+  transform: {},
+  setupFiles: ['./jest.setup.js'],
+  // Jest's default on 2 cores is 1.
+  maxWorkers: 2,
+};

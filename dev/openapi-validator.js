@@ -32,8 +32,14 @@ function findResponse(document, { method, url, status }) {
  * `body` is parsed JSON.
  */
 export function createOpenApiValidator(document) {
-  // Strict mode would reject the OpenAPI keywords around the schemas.
-  const ajv = new Ajv({ strict: false, allErrors: true });
+  // Strict mode would reject the OpenAPI keywords around the schemas. Each test file compiles
+  // its own validators, so compile time matters more than run time.
+  const ajv = new Ajv({
+    strict: false,
+    allErrors: true,
+    validateSchema: false,
+    code: { optimize: false },
+  });
   addFormats(ajv);
   ajv.addSchema(document, DOCUMENT_ID);
 

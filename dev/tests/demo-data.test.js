@@ -92,7 +92,7 @@ it('has a post of the maximum length', async () => {
   expect(Math.max(...posts.map(({ text }) => countCharacters(text ?? '')))).toBe(MAX_POST_LENGTH);
 });
 
-it('has riders at all 5 levels', async () => {
+it('has users at all 5 levels', async () => {
   const { leaderboardEntries } = await server.getJson('/leaderboard?period=all');
 
   expect(collectValues(leaderboardEntries, 'level').size).toBe(5);
