@@ -29,9 +29,12 @@ export function createAdapterPool(databaseUrl, handleError) {
 
   /** One connection keeps events in order. Pipelining sends each without waiting for the last. */
   function connectPublisherClient() {
-    const client = createClient({ pipeline: true }).once('end', () => {
-      publisherClient = undefined;
-    });
+    const client = createClient({ pipeline: true });
+    function discardClient() {
+      if (publisherClient === client) publisherClient = undefined;
+    }
+
+    client.on('error', discardClient).on('end', discardClient);
     client.connect().catch(handleError);
     return client;
   }
