@@ -44,7 +44,7 @@ function includesAllTransfers(candidate, other) {
   );
 }
 
-/** Riders identify a passing vehicle by its destination, whichever station it came from. */
+/** Users identify a passing vehicle by its destination, whichever station it came from. */
 function hasSameRouteDestinations(candidate, other) {
   return (
     isDirectRoute(candidate) === isDirectRoute(other) &&

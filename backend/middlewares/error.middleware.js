@@ -1,9 +1,6 @@
 import { ForeignKeyConstraintError, UniqueConstraintError } from 'sequelize';
-import {
-  ApiError,
-  createDatabaseUnavailableError,
-  isTransientDatabaseError,
-} from '../utils/errors.js';
+import { isTransientDatabaseError } from '../utils/database-errors.js';
+import { ApiError, createDatabaseUnavailableError } from '../utils/errors.js';
 import { logError } from '../utils/logger.js';
 
 // Express and its body parser reject malformed requests with these statuses.

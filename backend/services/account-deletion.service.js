@@ -10,12 +10,8 @@ import { recountFlags } from './flag.service.js';
 import { recountConfirmations } from './incident.service.js';
 import { getItemModel } from './item.service.js';
 import { deleteOwnerlessPhotos } from './photo.service.js';
-import {
-  acquireAdvisoryLock,
-  listReferencedIds,
-  lockRows,
-  runUserTransaction,
-} from './transaction.service.js';
+import { listReferencedIds } from './row.service.js';
+import { acquireAdvisoryLock, lockRows, runUserTransaction } from './transaction.service.js';
 
 /** Returns the affected routes. */
 async function deleteFareReports(scope, userId) {

@@ -1,6 +1,6 @@
 import { AUTHOR_INCLUDE } from '../models/shared-definitions.js';
 import { ApiError } from '../utils/errors.js';
-import { getRow } from './transaction.service.js';
+import { getRow } from './row.service.js';
 
 export async function blockPostAuthor({ models, clock }, userId, postId) {
   const { userId: authorId } = await getRow(models.Post, postId);

@@ -7,7 +7,8 @@ import { splitIntoBatches } from '../utils/batches.js';
 import { ALERT_TTL_MS, enqueuePushes, PUSH_BATCH_SIZE } from './push.service.js';
 import { listCurrentQueues } from './queue.service.js';
 import { listRoutes } from './route.service.js';
-import { runTransaction, selectRows } from './transaction.service.js';
+import { selectRows } from './row.service.js';
+import { runTransaction } from './transaction.service.js';
 
 /** An alert that an outage delayed by more than this is not sent. */
 const MAX_DELAY_MINUTES = 15;

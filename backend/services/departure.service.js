@@ -1,7 +1,7 @@
 import { canFlagDelay } from '@trofare/common/departures.js';
 import { ApiError } from '../utils/errors.js';
 import { publishChangedDeparture } from './event.service.js';
-import { getRow } from './transaction.service.js';
+import { getRow } from './row.service.js';
 
 export async function getTimetable({ models }) {
   const [railLines, departures] = await Promise.all([

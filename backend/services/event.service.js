@@ -14,7 +14,7 @@ import { CACHE_KEYS, getRouteCacheKey, getStationCacheKey } from '../utils/cache
 import { refreshExpiredFare } from './fare-summary.service.js';
 import { findCurrentFareChange, loadNetwork } from './network.service.js';
 import { findStationQueue } from './queue.service.js';
-import { getRow, listReferencedIds } from './transaction.service.js';
+import { getRow, listReferencedIds } from './row.service.js';
 
 async function publishEvent({ cache, io }, { cacheKeys, rooms, eventName, payload }) {
   // Only the reply waits for the other instances. The event reaches each after the invalidation.

@@ -6,7 +6,8 @@ import {
   MIN_RECENT_REPORT_COUNT,
   OLDER_DATA_SAMPLE_SIZE,
 } from '@trofare/common/fares.js';
-import { lockRow, runTransaction, selectRows } from './transaction.service.js';
+import { selectRows } from './row.service.js';
+import { lockRow, runTransaction } from './transaction.service.js';
 
 const IS_ELIGIBLE_SQL = "status = 'visible' AND is_counted";
 

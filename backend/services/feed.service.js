@@ -1,7 +1,7 @@
 // A post view is a post as one viewer sees it, with its `author`, `photoSize`, `isLiked` and `isOwn`.
 import { createNotFoundError } from '../utils/errors.js';
 import { createPage, PAGE_QUERY_LIMIT } from './page.service.js';
-import { selectRows } from './transaction.service.js';
+import { selectRows } from './row.service.js';
 
 /** Returns `{ items, nextCursor }` for the posts that match the SQL `condition`. */
 async function findPostViewPage(context, condition, { viewerId = null, cursor = null, postId }) {

@@ -6,7 +6,8 @@ import { CACHE_KEYS } from '../utils/cache.js';
 import { ApiError, createNotFoundError } from '../utils/errors.js';
 import { publishChangedIncident, publishNewIncident } from './event.service.js';
 import { submitReport } from './report.service.js';
-import { getRow, lockRow, runUserTransaction } from './transaction.service.js';
+import { getRow } from './row.service.js';
+import { lockRow, runUserTransaction } from './transaction.service.js';
 
 /** Returns the last instant at which all of `incidents` are active. */
 export function getIncidentsValidUntil(incidents) {

@@ -7,12 +7,8 @@ import { publishChangedReport } from './event.service.js';
 import { recalculateFareSummary } from './fare-summary.service.js';
 import { deleteOwnerlessPhotos } from './photo.service.js';
 import { forfeitPoints } from './point.service.js';
-import {
-  createRowNotFoundError,
-  getRow,
-  lockRow,
-  runUserTransaction,
-} from './transaction.service.js';
+import { createRowNotFoundError, getRow } from './row.service.js';
+import { lockRow, runUserTransaction } from './transaction.service.js';
 
 export function getItemModel({ models }, kind) {
   return models[MODEL_NAMES_BY_ITEM_KIND[kind]];

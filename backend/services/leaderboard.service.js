@@ -1,7 +1,7 @@
 // An entry is `{ rank, score, displayName, points }`. `score` is the points of the period.
 import { LEADERBOARD_SIZE } from '@trofare/common/points.js';
 import { getWeekStart } from '@trofare/common/time.js';
-import { selectRows } from './transaction.service.js';
+import { selectRows } from './row.service.js';
 
 const PERIODS = {
   all: { column: 'points', condition: 'points > 0', getStart: () => 0 },

@@ -3,7 +3,7 @@ import { Op } from 'sequelize';
 import { createNotFoundError } from '../utils/errors.js';
 import { logError } from '../utils/logger.js';
 import { encodePhoto } from '../utils/photo-encoder.js';
-import { getRow } from './transaction.service.js';
+import { getRow } from './row.service.js';
 
 const UNUSED_PHOTO_TTL_MS = DAY_MS;
 

@@ -1,7 +1,7 @@
 import { calculateAward, calculateLevel, POINT_COOLDOWN_MS } from '@trofare/common/points.js';
 import { getDayStart, getWeekStart } from '@trofare/common/time.js';
 import { publishChangedAuthor } from './event.service.js';
-import { selectRows } from './transaction.service.js';
+import { selectRows } from './row.service.js';
 
 /** `user` must be locked. `earnedAt` decides whether the change belongs to the current week. */
 async function addUserPoints(scope, user, pointDelta, earnedAt) {

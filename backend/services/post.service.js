@@ -3,7 +3,8 @@ import { ApiError, createFieldError, createNotFoundError } from '../utils/errors
 import { getPostView } from './feed.service.js';
 import { changeItem } from './item.service.js';
 import { isPhotoAttachable } from './photo.service.js';
-import { getRow, lockRow, runUserTransaction } from './transaction.service.js';
+import { getRow } from './row.service.js';
+import { lockRow, runUserTransaction } from './transaction.service.js';
 
 async function assertAttachmentsExist(
   { models, transaction, now },

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@trofare/common/time.js';
 import { JOB_NAMES } from '../config/job-queue.js';
 import { logError } from '../utils/logger.js';
 import { clearPushTokens } from './push-token.service.js';
-import { selectRows } from './transaction.service.js';
+import { selectRows } from './row.service.js';
 
 export const ALERT_TTL_MS = 30 * MINUTE_MS;
 /** Bounds the memory and the duration of each query, however many alerts are due. */

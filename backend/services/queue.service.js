@@ -1,7 +1,7 @@
 import { findCurrentQueueReport, QUEUE_REPORT_TTL_MS } from '@trofare/common/queues.js';
 import { Op } from 'sequelize';
 import { NEWEST_REPORT_FIRST } from '../models/shared-definitions.js';
-import { selectRows } from './transaction.service.js';
+import { selectRows } from './row.service.js';
 
 /** Returns the station's visible reports of the last QUEUE_REPORT_TTL_MS, newest first. */
 export function listRecentQueueReports({ models, transaction }, { stationId, limit }, now) {

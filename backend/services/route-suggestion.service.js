@@ -1,6 +1,7 @@
 import { createRouteId } from '@trofare/common/routes.js';
 import { ApiError } from '../utils/errors.js';
-import { getRow, runUserTransaction } from './transaction.service.js';
+import { getRow } from './row.service.js';
+import { runUserTransaction } from './transaction.service.js';
 
 const MAX_OPEN_SUGGESTION_COUNT = 10;
 

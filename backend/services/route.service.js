@@ -11,7 +11,7 @@ import {
 } from './fare-summary.service.js';
 import { getIncidentsValidUntil, listActiveIncidents } from './incident.service.js';
 import { findCurrentFareChange, loadNetwork } from './network.service.js';
-import { getRow } from './transaction.service.js';
+import { getRow } from './row.service.js';
 
 /** The fare trend moves, and a national fare change takes effect, at midnight. */
 function getDayEnd(now) {

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { hashSessionToken } from '../utils/hashes.js';
-import { selectRows } from './transaction.service.js';
+import { selectRows } from './row.service.js';
 
 const TOKEN_BYTE_COUNT = 32;
 const BEARER_PATTERN = /^Bearer (\S+)$/i;

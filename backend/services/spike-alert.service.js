@@ -7,7 +7,8 @@ import {
   getJobTransactionOptions,
   PUSH_BATCH_SIZE,
 } from './push.service.js';
-import { runTransaction, selectRows } from './transaction.service.js';
+import { selectRows } from './row.service.js';
+import { runTransaction } from './transaction.service.js';
 
 /** Adds one job to the report's transaction, so the report never waits for subscribers or the relay. */
 export async function enqueueSpikeAlert(scope, station, report) {

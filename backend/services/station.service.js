@@ -6,7 +6,7 @@ import {
 } from '@trofare/common/queues.js';
 import { Op } from 'sequelize';
 import { AUTHOR_INCLUDE, NEWEST_REPORT_FIRST } from '../models/shared-definitions.js';
-import { getRow, selectRows } from './transaction.service.js';
+import { getRow, selectRows } from './row.service.js';
 
 const LISTED_QUEUE_REPORT_COUNT = 50;
 

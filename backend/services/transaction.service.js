@@ -1,41 +1,13 @@
 // A `scope` is the context plus the open `transaction` and the transaction's `now`.
 // To prevent deadlocks, rows are locked in this order: user, route or station, item.
-import { QueryTypes, Transaction } from 'sequelize';
-import { createNotFoundError, createUnauthorizedError } from '../utils/errors.js';
+import { Transaction } from 'sequelize';
+import { createUnauthorizedError } from '../utils/errors.js';
+import { getRow } from './row.service.js';
 
 export function runTransaction(context, runInScope) {
   return context.sequelize.transaction((transaction) =>
     runInScope({ ...context, transaction, now: context.clock.now() }),
   );
-}
-
-/** Runs `sql` in the scope's transaction, if there is one. `bind` holds its parameters. */
-export function selectRows({ sequelize, transaction }, sql, bind) {
-  return sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT });
-}
-
-export function createRowNotFoundError(model, id) {
-  // Table names are plural and error codes are singular: fare_reports, fare_report_not_found.
-  return createNotFoundError(model.tableName.slice(0, -1), id);
-}
-
-/** Returns the row of `model` with the primary key `id`, or rejects with 404. */
-export async function getRow(model, id, options) {
-  const row = await model.findByPk(id, options);
-  if (!row) throw createRowNotFoundError(model, id);
-  return row;
-}
-
-/** Returns the distinct values of `column` in the user's rows of `model`. */
-export async function listReferencedIds(model, column, userId, transaction) {
-  const rows = await model.findAll({
-    attributes: [column],
-    where: { userId },
-    group: [column],
-    raw: true,
-    transaction,
-  });
-  return rows.map((row) => row[column]);
 }
 
 /** Like getRow, and locks the row. The lock does not block inserts that reference the row. */

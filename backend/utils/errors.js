@@ -1,6 +1,3 @@
-import AsyncLock from 'async-lock';
-import { ConnectionError, DatabaseError } from 'sequelize';
-
 /** An error that the error middleware sends as `{ error: { code, message, fields } }`. */
 export class ApiError extends Error {
   constructor(status, code, message, { fields, retryAfterSeconds, cause } = {}) {
@@ -29,23 +26,4 @@ export function createUnauthorizedError() {
 
 export function createDatabaseUnavailableError(cause) {
   return new ApiError(503, 'database_unavailable', 'the database is unavailable', { cause });
-}
-
-// SQLSTATE classes: connection exception, transaction rollback, insufficient resources and operator
-// intervention.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
-const LOST_CONNECTION_PATTERN =
-  /^(Connection terminated|Query read timeout|read ECONNRESET|write EPIPE)/;
-
-export function isTransientDatabaseError(error) {
-  if (error instanceof ConnectionError || error instanceof AsyncLock.AsyncLockTimeoutError) {
-    return true;
-  }
-
-  // Sequelize wraps the driver's errors, except those of a new connection's setup query.
-  const isWrapped = error instanceof DatabaseError;
-  const { severity, code, message } = isWrapped ? error.parent : error;
-  // Only an error that PostgreSQL sent has a severity. Any other comes from the socket.
-  if (severity) return TRANSIENT_SQLSTATE_PATTERN.test(code);
-  return isWrapped || LOST_CONNECTION_PATTERN.test(message);
 }

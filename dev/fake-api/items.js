@@ -71,8 +71,9 @@ export function setPointsCounted(state, item, isCounted) {
 
 export function forfeitPoints(state, item) {
   setPointsCounted(state, item, false);
-  for (const pointEvent of listRows(state.pointEvents, { refId: item.id }))
+  for (const pointEvent of listRows(state.pointEvents, { refId: item.id })) {
     pointEvent.isForfeited = true;
+  }
 }
 
 function awardPoints(state, { kind, targetId, report }) {

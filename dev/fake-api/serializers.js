@@ -23,8 +23,9 @@ export function serializeRestriction(state, { id, authorId, createdAt }) {
 
 export function serializeRouteWithRange(state, route) {
   const summary = findFareSummary(state, route.id);
-  if (!summary)
+  if (!summary) {
     return { ...route, ...EMPTY_ROUTE_FARE, minFare: null, maxFare: null, riderCount: 0 };
+  }
 
   return {
     ...route,

@@ -31,7 +31,7 @@ function findLandmarkArea(station, sameNameStations, allStations) {
 
 /**
  * Returns `newStations`, each with the area of its nearest existing station, since a GTFS stop has
- * none. Riders tell stations of one name apart by area, so those get "Near <station>" instead.
+ * none. Users tell stations of one name apart by area, so those get "Near <station>" instead.
  */
 export function assignAreas(newStations, existingStations) {
   const stations = newStations.map((station) => ({

@@ -124,7 +124,8 @@ export function parseNumber(row, column) {
 /** Accepts "3.0", which data tools write for the integers of a column that has empty values. */
 export function parseInteger(row, column) {
   const value = parseNumber(row, column);
-  if (!Number.isInteger(value) || value < 0)
+  if (!Number.isInteger(value) || value < 0) {
     throw createValueError(row, column, 'a non-negative integer');
+  }
   return value;
 }

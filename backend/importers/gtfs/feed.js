@@ -47,8 +47,9 @@ function parseDirectionId(row) {
   if (row.direction_id === '') return null;
 
   const directionId = parseNumber(row, 'direction_id');
-  if (![0, 1].includes(directionId))
+  if (![0, 1].includes(directionId)) {
     throw createValueError(row, 'direction_id', '0, 1 or no value');
+  }
   return directionId;
 }
 

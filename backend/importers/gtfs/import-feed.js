@@ -1,5 +1,6 @@
 import { NETWORK_LOCK_NAME } from '../../services/admin/network-change.service.js';
-import { acquireAdvisoryLock, selectRows } from '../../services/transaction.service.js';
+import { selectRows } from '../../services/row.service.js';
+import { acquireAdvisoryLock } from '../../services/transaction.service.js';
 import { planImport } from './plan.js';
 
 async function readNetwork(scope) {

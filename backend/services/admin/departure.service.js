@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 import { ApiError, createFieldError } from '../../utils/errors.js';
-import { getRow } from '../transaction.service.js';
+import { getRow } from '../row.service.js';
 import { changeNetwork } from './network-change.service.js';
 
 async function assertDepartureUnique({ models, transaction }, departure) {

@@ -1,5 +1,5 @@
 import { ApiError } from '../../utils/errors.js';
-import { getRow } from '../transaction.service.js';
+import { getRow } from '../row.service.js';
 import { changeNetwork } from './network-change.service.js';
 
 export function listFareChanges({ models }) {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../../utils/errors.js';
-import { getRow } from '../transaction.service.js';
+import { getRow } from '../row.service.js';
 import {
   changeNetwork,
   createNamedRow,

@@ -1,7 +1,7 @@
 import { createRouteId, formatRouteLabel, listRouteStationIds } from '@trofare/common/routes.js';
 import { ApiError, createFieldError } from '../../utils/errors.js';
 import { getRouteWithFare } from '../route.service.js';
-import { getRow } from '../transaction.service.js';
+import { getRow } from '../row.service.js';
 import { changeNetwork, getStations } from './network-change.service.js';
 
 /** Checks the stations of `route`, gives it the default label if it has none, and saves it. */

@@ -2,7 +2,7 @@ import { calculateDistanceMeters } from '@trofare/common/geo.js';
 import { formatRouteLabel } from '@trofare/common/routes.js';
 import { Op } from 'sequelize';
 import { ApiError } from '../../utils/errors.js';
-import { getRow } from '../transaction.service.js';
+import { getRow } from '../row.service.js';
 import {
   changeNetwork,
   createNamedRow,

@@ -1,7 +1,7 @@
 import { AUTHOR_INCLUDE } from '../../models/shared-definitions.js';
 import { ApiError } from '../../utils/errors.js';
 import { getItemModel } from '../item.service.js';
-import { getRow } from '../transaction.service.js';
+import { getRow } from '../row.service.js';
 
 export async function suspendItemAuthor(context, { kind, id }) {
   const { author } = await getRow(getItemModel(context, kind), id, { include: 'author' });

@@ -66,7 +66,7 @@ it('sends nothing without a saved route', async () => {
   expect(relay.notifications).toEqual([]);
 });
 
-describe('after five launches and a change from 06:30 to 06:00', () => {
+describe('with a token registered 5 times, after a change from 06:30 to 06:00', () => {
   let user;
 
   beforeEach(async () => {

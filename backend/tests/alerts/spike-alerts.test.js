@@ -21,7 +21,7 @@ async function reportSpike(user) {
   await drainJobs();
 }
 
-it('tells a subscriber what a rider reported', async () => {
+it('sends the reported queue to a subscriber', async () => {
   await createSubscriber();
 
   await reportSpike();

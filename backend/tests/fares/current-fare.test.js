@@ -81,7 +81,7 @@ describe('current fare', () => {
     expect((await getRouteDetail()).route.currentFare).toBe(6);
   });
 
-  it('counts a user with several reports as one rider', async () => {
+  it('counts a user with several reports once in riderCount', async () => {
     const { user } = await createItem('fare');
     await createItem('fare', {}, user);
 

@@ -48,7 +48,7 @@ describe('while connections are dropped', () => {
     expect(describeError(await createRequest())).toBe('503 database_unavailable');
   });
 
-  it('does not call a valid socket token unauthorized', async () => {
+  it('rejects a socket handshake with database_unavailable', async () => {
     proxy.dropAllConnections();
 
     await expect(connectSocket(user)).rejects.toThrow('database_unavailable');

@@ -18,7 +18,7 @@ describe.each([
   ['queue', { level: 'long' }],
   ['incident', { note: 'Cleared' }],
   ['post', { text: 'Edited' }],
-])('a %s item', (kind, changes) => {
+])('an item of kind %s', (kind, changes) => {
   async function listOwnItems(user) {
     if (kind === 'post') return (await getBody('/me/posts', user)).posts;
     return (await getBody(`/me/reports?kind=${kind}`, user)).reports;

@@ -67,7 +67,7 @@ describe.each([
   ['fare', ROUTE_ROOM, { amount: 7 }],
   ['queue', STATION_ROOM, { level: 'none' }],
   ['incident', 'incidents', { type: 'accident' }],
-])('a %s report', (kind, room, changes) => {
+])('a report of kind %s', (kind, room, changes) => {
   it.each([
     ['edited', ({ user, url }) => sendRequest(user, 'PATCH', url, changes)],
     ['deleted', ({ user, url }) => sendRequest(user, 'DELETE', url)],

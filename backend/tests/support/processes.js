@@ -29,8 +29,9 @@ function spawnScript(scriptPath, { environment, commandArguments = [] }) {
   registerCleanup(() => child.kill('SIGKILL'));
 
   let output = '';
-  for (const stream of [child.stdout, child.stderr])
+  for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => (output += chunk));
+  }
   const exitPromise = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
   return { child, exitPromise, getOutput: () => output };
 }

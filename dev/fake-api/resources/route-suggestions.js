@@ -5,8 +5,9 @@ import { postRoute } from './routes.js';
 
 export function createRouteSuggestion({ state }, user, input) {
   const { originStationId = null, destStationId = null, note } = input;
-  if (findRow(state.routes, { originStationId, destStationId }))
+  if (findRow(state.routes, { originStationId, destStationId })) {
     throw new ApiError(409, 'route_exists');
+  }
 
   const suggestionKey = {
     userId: user.id,
