@@ -1,6 +1,4 @@
-import { flagDepartureDelay, getTimetable } from '@trofare/backend/services/departure.service.js';
 import { confirmIncident, createIncident } from '@trofare/backend/services/incident.service.js';
-import { canFlagDelay } from '@trofare/common/departures.js';
 import { createBackdatedItem } from './backdating.js';
 import { COMMUTER_NAME } from './users.js';
 
@@ -46,11 +44,4 @@ export async function addIncidents(demo) {
       await confirmIncident(demo.context, demo.userIdsByName.get(name), report.id);
     }
   }
-}
-
-/** Does nothing when no train leaves within the hour. */
-export async function addDepartureDelay({ context }) {
-  const { departures } = await getTimetable(context);
-  const departure = departures.findLast((row) => canFlagDelay(row, context.clock.now()));
-  if (departure) await flagDepartureDelay(context, departure.id);
 }

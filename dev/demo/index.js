@@ -2,12 +2,15 @@
 // and stations that an admin deleted.
 import { indexById } from '@trofare/common/collections.js';
 import { addCommuteFareReports } from './commute-fares.js';
-import { addDepartureDelay, addIncidents } from './incidents.js';
-import { addNetworkFareReports, replaceFareChange } from './network-fares.js';
+import { addDepartureDelay } from './departure-delay.js';
+import { replaceFareChange } from './fare-change.js';
+import { addIncidents } from './incidents.js';
+import { addNetworkFareReports } from './network-fares.js';
+import { recalculatePoints } from './points.js';
 import { addPosts } from './posts.js';
 import { addQueueReports } from './queues.js';
 import { addRouteSuggestions } from './route-suggestions.js';
-import { recalculatePoints, replaceDemoUsers } from './users.js';
+import { replaceDemoUsers } from './users.js';
 
 /** Replaces the demo accounts and their activity, with times relative to `context.clock.now()`. */
 export async function loadDemoData(context) {

@@ -6,19 +6,9 @@ import { toPesewas } from '@trofare/common/money.js';
 import { calculateAward } from '@trofare/common/points.js';
 import { formatIsoDate } from '@trofare/common/time.js';
 import { randomUUID } from 'node:crypto';
-import { planFareChange, planNetworkFareReports } from './network-fare-plan.js';
+import { planNetworkFareReports } from './network-fare-plan.js';
 
-// The fixed id tells the demo's fare change from those that an admin entered.
-const FARE_CHANGE_ID = '7d0f6c1e-52b4-4a39-9c67-3e8a1b5d2f40';
 const MIN_BUS_FARE = 70;
-
-export async function replaceFareChange({ context, now }) {
-  const { FareChange } = context.models;
-  await FareChange.destroy({ where: { id: FARE_CHANGE_ID } });
-  await FareChange.bulkCreate([{ id: FARE_CHANGE_ID, ...planFareChange(now) }], {
-    ignoreDuplicates: true,
-  });
-}
 
 function buildReportRow({ userIdsByName }, { author, routeId, amount, observedAt }) {
   return {

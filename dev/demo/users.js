@@ -1,7 +1,7 @@
 import { deleteAccount } from '@trofare/backend/services/account-deletion.service.js';
 import { findOrCreateUser } from '@trofare/backend/services/user.service.js';
 import { createAuthSubject } from '@trofare/backend/utils/hashes.js';
-import { DAY_MS, getWeekStart } from '@trofare/common/time.js';
+import { DAY_MS } from '@trofare/common/time.js';
 import { TEST_LOGINS } from './test-logins.js';
 
 export const COMMUTER_NAME = 'SwiftOkra';
@@ -82,19 +82,4 @@ export async function replaceDemoUsers({ context, now, routesById }) {
     userIdsByName.set(account.displayName, userId);
   }
   return userIdsByName;
-}
-
-/** Sets each demo user's totals to the sum of their point events. */
-export async function recalculatePoints({ context, now, userIdsByName }) {
-  await context.sequelize.query(
-    `UPDATE users
-     SET week_start = $weekStart, (points, weekly_points) = (
-       SELECT coalesce(sum(points), 0),
-              coalesce(sum(points) FILTER (WHERE created_at >= $weekStart), 0)
-       FROM point_events
-       WHERE user_id = users.id
-     )
-     WHERE id = ANY($userIds)`,
-    { bind: { weekStart: new Date(getWeekStart(now)), userIds: [...userIdsByName.values()] } },
-  );
 }
