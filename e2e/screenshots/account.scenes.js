@@ -1,14 +1,13 @@
 import {
-  failRequests,
   fillField,
   getButton,
   getText,
   openRouteDetail,
   openTab,
   pressButton,
-  setOffline,
-  stallRequests,
+  reportFare,
 } from '../support/actions.js';
+import { failRequests, setOffline, stallRequests } from '../support/network.js';
 import { captureScreen } from './support/capture.js';
 import { test } from './support/fixtures.js';
 
@@ -19,12 +18,6 @@ async function openMe(openApp, options) {
   const page = await openApp(options);
   await openTab(page, 'Me');
   return page;
-}
-
-async function reportFare(page) {
-  await pressButton(page, 'Report fare');
-  await fillField(page, 'Amount paid in GHS', '9.50');
-  await pressButton(page, 'Send report');
 }
 
 test('me', async ({ openApp, commuterSession }) => {
@@ -87,7 +80,7 @@ test('me offline', async ({ openApp, commuterSession }) => {
   await openRouteDetail(page, 'Madina', 'Circle');
   await getText(page, 'Range').waitFor();
   await setOffline(page, true);
-  await reportFare(page);
+  await reportFare(page, '9.50');
   await pressButton(page, 'Back');
   await openTab(page, 'Me');
   await page.clock.fastForward('00:05');
@@ -104,7 +97,7 @@ test('me offline', async ({ openApp, commuterSession }) => {
 test('level-up', async ({ openApp, server }) => {
   const page = await openApp({ session: await server.signInUser({ points: 1495 }) });
   await openRouteDetail(page, 'Madina', 'Circle');
-  await reportFare(page);
+  await reportFare(page, '9.50');
   await getText(page, 'You are now a Road Master').waitFor();
   await getButton(page, 'Report fare').waitFor();
   // The banner would leave before every variant is captured.

@@ -1,21 +1,19 @@
 import {
-  failRequests,
   fillField,
   getButton,
   getText,
+  openMeRow,
   pressButton,
   searchTrip,
-  setOffline,
-  stallRequests,
 } from '../support/actions.js';
-import { openAdminHub } from '../support/admin-actions.js';
+import { failRequests, setOffline, stallRequests } from '../support/network.js';
 import { captureScreen } from './support/capture.js';
 import { NEAR_MADINA, test as baseTest } from './support/fixtures.js';
 
 const test = baseTest.extend({
   async hubPage({ openApp, adminSession }, use) {
     const page = await openApp({ session: adminSession, position: NEAR_MADINA });
-    await openAdminHub(page);
+    await openMeRow(page, 'Admin');
     await getText(page, 'waiting for review').waitFor();
     await use(page);
   },
@@ -52,11 +50,9 @@ test('admin review of a photo', async ({ openApp, adminSession, server }) => {
     },
     { where: { id: post.id } },
   );
-  for (let flagIndex = 0; flagIndex < 3; flagIndex += 1) {
-    await server.postJson(`/posts/${post.id}/flag`, {});
-  }
+  await server.flagPost(post.id, 3);
   const page = await openApp({ session: adminSession });
-  await openAdminHub(page);
+  await openMeRow(page, 'Admin');
   await pressButton(page, 'Open Review');
   await getButton(page, /^Open the photo/)
     .first()
@@ -138,7 +134,7 @@ test('admin empty search', async ({ hubPage: page }) => {
 test('admin loading', async ({ openApp, adminSession }) => {
   const page = await openApp({ session: adminSession });
   await stallRequests(page, '**/admin/review');
-  await openAdminHub(page);
+  await openMeRow(page, 'Admin');
   await captureScreen(page, 'admin-loading');
 
   await pressButton(page, 'Open Review');
@@ -148,7 +144,7 @@ test('admin loading', async ({ openApp, adminSession }) => {
 test('admin error', async ({ openApp, adminSession }) => {
   const page = await openApp({ session: adminSession });
   await failRequests(page, '**/admin/review');
-  await openAdminHub(page);
+  await openMeRow(page, 'Admin');
   await pressButton(page, 'Open Review');
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'admin-review-error');

@@ -1,15 +1,11 @@
-import { getText, openTab, pressButton, setOffline } from '../support/actions.js';
+import { getText, openMeRow, pressButton } from '../support/actions.js';
+import { failRequests, setOffline, stallRequests } from '../support/network.js';
 import { captureScreen } from './support/capture.js';
 import { test } from './support/fixtures.js';
 
-async function openNotificationSettings(page) {
-  await openTab(page, 'Me');
-  await pressButton(page, /^Notifications/);
-}
-
 test('notification settings', async ({ openApp, commuterSession }) => {
   const page = await openApp({ session: commuterSession, notifications: 'granted' });
-  await openNotificationSettings(page);
+  await openMeRow(page, 'Notifications');
   await captureScreen(page, 'notification-settings');
 
   await pressButton(page, /^Morning/);
@@ -18,12 +14,49 @@ test('notification settings', async ({ openApp, commuterSession }) => {
 
 test('notification settings without permission or commute', async ({ openApp, server }) => {
   const page = await openApp({ session: await server.signInUser(), notifications: 'blocked' });
-  await openNotificationSettings(page);
+  await openMeRow(page, 'Notifications');
   await captureScreen(page, 'notification-settings-off');
 
   await setOffline(page, true);
   await page.getByRole('switch').click();
   await captureScreen(page, 'notification-settings-offline');
+});
+
+test('notification settings after the session expires', async ({ openApp, commuterSession }) => {
+  const page = await openApp({ session: commuterSession });
+  await openMeRow(page, 'Notifications');
+  await page.getByRole('switch').waitFor();
+  await failRequests(page, '**/me', { status: 401, code: 'unauthorized' });
+  await page.getByRole('switch').click();
+  await getText(page, 'Sign in to continue').waitFor();
+  await pressButton(page, 'Back');
+  await page.clock.fastForward('00:10');
+
+  await captureScreen(page, 'notification-settings-guest');
+});
+
+test('notification settings loading', async ({ openApp, commuterSession }) => {
+  const page = await openApp({
+    session: commuterSession,
+    preparePage: (page) => stallRequests(page, '**/me'),
+  });
+  await openMeRow(page, 'Notifications');
+
+  await captureScreen(page, 'notification-settings-loading');
+});
+
+test('notification settings error', async ({ openApp, commuterSession }) => {
+  const page = await openApp({
+    session: commuterSession,
+    preparePage: (page) => failRequests(page, '**/me'),
+  });
+  await openMeRow(page, 'Notifications');
+  await getText(page, 'Something went wrong').waitFor();
+  await captureScreen(page, 'notification-settings-error');
+
+  await pressButton(page, 'Back');
+  await getText(page, 'Something went wrong').waitFor();
+  await captureScreen(page, 'me-error');
 });
 
 test('spike alert in the open app', async ({ openApp, server, commuterSession }) => {

@@ -1,14 +1,13 @@
 import { HOUR_MS } from '@trofare/common/time.js';
 import {
-  failRequests,
   fillField,
   getText,
+  openMeRow,
   openTab,
   pickStation,
   pressButton,
-  setOffline,
-  stallRequests,
 } from '../support/actions.js';
+import { failRequests, setOffline, stallRequests } from '../support/network.js';
 import { captureScreen } from './support/capture.js';
 import { NEAR_MADINA, test } from './support/fixtures.js';
 
@@ -68,8 +67,7 @@ test('incidents error', async ({ openApp }) => {
 
 test('incidents edit', async ({ openApp, commuterSession }) => {
   const page = await openApp({ session: commuterSession });
-  await openTab(page, 'Me');
-  await pressButton(page, /^My reports/);
+  await openMeRow(page, 'My reports');
   await openTab(page, 'Incidents');
   await pressButton(page, /^Traffic/);
   await pressButton(page, 'Edit report');

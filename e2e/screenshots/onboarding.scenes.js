@@ -1,4 +1,5 @@
-import { fillField, getText, pressButton, setOffline } from '../support/actions.js';
+import { fillField, getText, pressButton } from '../support/actions.js';
+import { setOffline } from '../support/network.js';
 import { captureScreen } from './support/capture.js';
 import { test } from './support/fixtures.js';
 

@@ -1,12 +1,5 @@
-import {
-  failRequests,
-  fillField,
-  getText,
-  openTab,
-  pressButton,
-  setOffline,
-  stallRequests,
-} from '../support/actions.js';
+import { fillField, getText, openMeRow, openTab, pressButton } from '../support/actions.js';
+import { failRequests, setOffline, stallRequests } from '../support/network.js';
 import { captureScreen } from './support/capture.js';
 import { NEAR_MADINA, test } from './support/fixtures.js';
 
@@ -115,4 +108,14 @@ test('report queue', async ({ openApp, commuterSession }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Clear search');
   await captureScreen(page, 'queues-pending');
+});
+
+test('report queue edit', async ({ openApp, commuterSession }) => {
+  const page = await openApp({ session: commuterSession });
+  await openMeRow(page, 'My reports');
+  await openTab(page, 'Queues');
+  await pressButton(page, /^Short queue/);
+  await pressButton(page, 'Edit report');
+
+  await captureScreen(page, 'report-queue-edit');
 });

@@ -1,12 +1,11 @@
 import {
-  failRequests,
   fillField,
   getText,
   openRouteDetail,
   pressButton,
-  setOffline,
-  stallRequests,
+  reportFare,
 } from '../support/actions.js';
+import { failRequests, setOffline, stallRequests } from '../support/network.js';
 import { captureScreen } from './support/capture.js';
 import { test } from './support/fixtures.js';
 
@@ -79,11 +78,14 @@ test('report fare offline', async ({ openApp, commuterSession }) => {
   await openRouteDetail(page, 'Madina', 'Lapaz');
   await getText(page, 'Range').waitFor();
   await setOffline(page, true);
-  await pressButton(page, 'Report fare');
-  await fillField(page, 'Amount paid in GHS', '8');
-  await pressButton(page, 'Send report');
+  await reportFare(page, '8');
   await captureScreen(page, 'route-detail-pending');
 
   await pressButton(page, '1 pending');
   await captureScreen(page, 'outbox');
+
+  await failRequests(page, '**/fare-reports', { status: 404, code: 'route_not_found' });
+  await setOffline(page, false);
+  await getText(page, 'Not sent · This route was removed').waitFor();
+  await captureScreen(page, 'outbox-failed');
 });

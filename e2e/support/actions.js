@@ -23,6 +23,12 @@ export async function openTab(page, name) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
+/** Opens the Me tab, and presses its row whose label starts with `title`. */
+export async function openMeRow(page, title) {
+  await openTab(page, 'Me');
+  await pressButton(page, new RegExp(`^${title}`));
+}
+
 /** Searches the open station picker, and presses the first result. */
 export async function pickStation(page, query) {
   await page.getByRole('searchbox', { name: 'Station name' }).fill(query);
@@ -46,31 +52,17 @@ export async function openRouteDetail(page, originName, destName) {
   await pressButton(page, new RegExp(`^Take an? ${destName} car, At`));
 }
 
+/** Reports a fare from the open Route detail. */
+export async function reportFare(page, amountText) {
+  await pressButton(page, 'Report fare');
+  await fillField(page, 'Amount paid in GHS', amountText);
+  await pressButton(page, 'Send report');
+}
+
 export async function signInWithEmail(page, server, email) {
   await fillField(page, 'Email address', email);
   await pressButton(page, 'Send code');
   await getText(page, 'Check your email').waitFor();
   await fillField(page, 'Sign-in code', server.context.gateways.mail.findSignInCode(email));
   await pressButton(page, 'Sign in');
-}
-
-export async function setOffline(page, isOffline) {
-  await page.context().setOffline(isOffline);
-  // NetInfo's browser implementation listens for this event, which emulation does not send.
-  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
-}
-
-/** Leaves requests to API paths that match `urlGlob` unanswered. */
-export async function stallRequests(page, urlGlob) {
-  await page.route(urlGlob, () => {});
-}
-
-export async function failRequests(
-  page,
-  urlGlob,
-  { status = 503, code = 'database_unavailable' } = {},
-) {
-  await page.route(urlGlob, (route) =>
-    route.fulfill({ status, json: { error: { code, message: code } } }),
-  );
 }

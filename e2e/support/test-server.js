@@ -7,7 +7,7 @@ import { DEV_AUTH_SECRET, startDevServer } from '@trofare/dev/server.js';
 import { randomUUID } from 'node:crypto';
 
 /** A Wednesday morning in Accra. */
-export const START_TIME = '2027-01-13T06:42:00Z';
+const START_TIME = '2027-01-13T06:42:00Z';
 
 /** Starts the real server on `databaseUrl`, with a clock that stands at START_TIME. */
 export async function startTestServer({ databaseUrl, mediaDirectory }) {
@@ -49,5 +49,12 @@ export async function startTestServer({ databaseUrl, mediaDirectory }) {
     return response.status === 204 ? null : response.json();
   }
 
-  return { port, context, pushRelay, stopServer, signInUser, postJson };
+  /** Flags the post as each of `flagCount` new users. */
+  async function flagPost(postId, flagCount) {
+    for (let flagIndex = 0; flagIndex < flagCount; flagIndex += 1) {
+      await postJson(`/posts/${postId}/flag`, {});
+    }
+  }
+
+  return { port, context, pushRelay, stopServer, signInUser, postJson, flagPost };
 }

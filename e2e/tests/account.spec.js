@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 import {
-  fillField,
   getButton,
   getText,
   openRouteDetail,
   openTab,
   pressButton,
+  reportFare,
 } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 
@@ -20,9 +20,7 @@ test('a fare report at 95 points reaches Regular with 105', async ({ openApp, se
   const page = await openApp({ session: await server.signInUser({ points: 95 }) });
   await openRouteDetail(page, 'Madina', 'Circle');
 
-  await pressButton(page, 'Report fare');
-  await fillField(page, 'Amount paid in GHS', '6');
-  await pressButton(page, 'Send report');
+  await reportFare(page, '6');
 
   await expect(getText(page, 'You are now a Regular')).toBeVisible();
   await pressButton(page, 'Back');
@@ -57,7 +55,7 @@ test.describe('a fare report that is deleted from Me', () => {
     await pressButton(page, 'Back');
   });
 
-  test('takes its 10 points with it', async () => {
+  test('subtracts its 10 points', async () => {
     await expect(page.getByLabel(/^95 points/)).toBeVisible();
   });
 

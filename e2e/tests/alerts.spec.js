@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { MINUTE_MS } from '@trofare/common/time.js';
-import { getButton, getText, openTab, pressButton } from '../support/actions.js';
+import { getButton, getText, openMeRow, pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 
 /** Opens the app as a Madina commuter, raises Madina's queue, and waits for the relay's push. */
@@ -50,8 +50,7 @@ test('a tap on a pushed spike opens its station', async ({ openApp, server }) =>
 test('the clock dial changes the morning time from 06:30 to 06:00', async ({ openApp, server }) => {
   const session = await server.signInUser();
   const page = await openApp({ session });
-  await openTab(page, 'Me');
-  await pressButton(page, /^Notifications/);
+  await openMeRow(page, 'Notifications');
   await pressButton(page, 'Morning, 06:30');
 
   const dial = page.getByRole('slider', { name: 'Time' });

@@ -1,18 +1,11 @@
 import { expect } from '@playwright/test';
-import { fillField, getButton, getText, openRouteDetail, pressButton } from '../support/actions.js';
+import { getButton, getText, openRouteDetail, reportFare } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 
 async function addFares(server, amounts) {
   for (const amount of amounts) {
     await server.postJson('/fare-reports', { routeId: 'madina_circle', amount, vehicle: 'trotro' });
   }
-}
-
-async function reportFare(page, amountText) {
-  await openRouteDetail(page, 'Madina', 'Circle');
-  await pressButton(page, 'Report fare');
-  await fillField(page, 'Amount paid in GHS', amountText);
-  await pressButton(page, 'Send report');
 }
 
 function getCurrentFare(page) {
@@ -32,6 +25,7 @@ test("Route detail shows the median of today's three reports", async ({ openApp,
 test('an outlier earns 0 points without moving the fare', async ({ openApp, server }) => {
   await addFares(server, [5, 6, 7]);
   const page = await openApp({ session: await server.signInUser() });
+  await openRouteDetail(page, 'Madina', 'Circle');
 
   await reportFare(page, '25');
 
@@ -57,8 +51,10 @@ test("a reported fare reaches a second phone's list without a refresh", async ({
   await expect
     .poll(() => server.context.io.sockets.adapter.rooms.has('route:madina_circle'))
     .toBe(true);
+  const reporterPage = await openApp({ session: await server.signInUser() });
+  await openRouteDetail(reporterPage, 'Madina', 'Circle');
 
-  await reportFare(await openApp({ session: await server.signInUser() }), '8');
+  await reportFare(reporterPage, '8');
 
   await expect(getButton(readerPage, /^Madina to Circle, 4 reports.*GHS 6.50/)).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 import { MAX_PHOTO_BYTES } from '@trofare/common/limits.js';
 import sharp from 'sharp';
-import { getButton, getText, openTab, pressButton, setOffline } from '../support/actions.js';
+import { getButton, getText, openMeRow, openTab, pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
+import { setOffline } from '../support/network.js';
 import { attachPhoto, writePost } from '../support/post-actions.js';
 
 const POST_TEXT = 'Cars are loading fast at Madina';
@@ -49,15 +50,31 @@ test('a text post written offline is pending until reconnect', async ({ openApp,
   expect(await server.context.models.Post.count()).toBe(1);
 });
 
-test('a third flag removes a post from the feed', async ({ openApp, server }) => {
-  const { post } = await server.postJson('/posts', { text: POST_TEXT });
-  await server.postJson(`/posts/${post.id}/flag`);
-  await server.postJson(`/posts/${post.id}/flag`);
-  const page = await openApp({ session: await server.signInUser() });
-  await openTab(page, 'Feed');
-  await pressButton(page, /^Options for the post/);
+test.describe('a post that a third user flags', () => {
+  let flaggerPage;
 
-  await pressButton(page, 'Report abuse');
+  test.beforeEach(async ({ openApp, server }) => {
+    const { post } = await server.postJson('/posts', { text: POST_TEXT });
+    await server.flagPost(post.id, 2);
+    flaggerPage = await openApp({ session: await server.signInUser() });
+    await openTab(flaggerPage, 'Feed');
+    await pressButton(flaggerPage, /^Options for the post/);
+    await pressButton(flaggerPage, 'Report abuse');
+    await getText(flaggerPage, 'Reported').waitFor();
+  });
 
-  await expect(getText(page, 'No posts yet')).toBeVisible();
+  test('disappears from the feed', async () => {
+    await expect(getText(flaggerPage, 'No posts yet')).toBeVisible();
+  });
+
+  test('appears in Review as hidden', async ({ openApp, server }) => {
+    const page = await openApp({ session: await server.signInUser({ role: 'admin' }) });
+
+    await openMeRow(page, 'Admin');
+    await pressButton(page, 'Open Review');
+
+    await expect(getText(page, POST_TEXT)).toBeVisible();
+    await expect(getText(page, '3 flags')).toBeVisible();
+    await expect(getText(page, 'Hidden from riders')).toBeVisible();
+  });
 });

@@ -10,7 +10,7 @@ async function startTrafficReport(page) {
   await pressButton(page, 'Incidents');
   await pressButton(page, 'Report incident');
   await page.getByRole('radio', { name: 'Traffic' }).click();
-  await getText(page, 'My location · Near Madina').waitFor();
+  await getText(page, 'My location, near Madina').waitFor();
 }
 
 async function replaceReplyWithGatewayError(route) {

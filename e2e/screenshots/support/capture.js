@@ -1,10 +1,17 @@
 import { expect } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { enlargeText, findControlFaults, restoreText, setFontScale } from './page-scripts.js';
+import {
+  enlargeText,
+  findControlFaults,
+  getRenderedColorScheme,
+  restoreText,
+  setFontScale,
+} from './page-scripts.js';
 
 const OUTPUT_DIRECTORY_URL = new URL('../../../screenshots/', import.meta.url);
 const MAX_CAPTURE_ATTEMPT_COUNT = 4;
+const SCHEME_TIMEOUT_MS = 1000;
 
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 44, bottom: 20 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 24, bottom: 0 } };
@@ -28,6 +35,23 @@ async function captureStableImage(page) {
   return image;
 }
 
+/**
+ * A render just after the switch reads the media query, and Chromium then sends no change event.
+ * Each attempt therefore switches away, draws a frame and switches back.
+ */
+async function setColorScheme(page, colorScheme) {
+  if ((await page.evaluate(getRenderedColorScheme)) === colorScheme) return;
+
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.screenshot();
+    await page.emulateMedia({ colorScheme });
+    await expect
+      .poll(() => page.evaluate(getRenderedColorScheme), { timeout: SCHEME_TIMEOUT_MS })
+      .toBe(colorScheme);
+  }).toPass();
+}
+
 async function saveImage(relativePath, image) {
   const fileUrl = new URL(relativePath, OUTPUT_DIRECTORY_URL);
   await mkdir(new URL('.', fileUrl), { recursive: true });
@@ -45,7 +69,7 @@ export async function captureScreen(page, name) {
   for (const variant of VARIANTS) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
     await page.setViewportSize(variant.viewport);
-    await page.emulateMedia({ colorScheme: variant.colorScheme });
+    await setColorScheme(page, variant.colorScheme);
     if (variant.hasLargeText) {
       await page.evaluate(setFontScale, 2);
       await page.evaluate(enlargeText);

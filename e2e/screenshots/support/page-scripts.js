@@ -7,25 +7,36 @@ export function setFontScale(fontScale) {
   visualViewport.dispatchEvent(new Event('resize'));
 }
 
+/** Returns the scheme that the app has drawn, from the page's outermost opaque background. */
+export function getRenderedColorScheme() {
+  const backgroundColor = [...document.querySelectorAll('div')]
+    .map((element) => getComputedStyle(element).backgroundColor)
+    .find((color) => color.startsWith('rgb('));
+  return Number(/\d+/.exec(backgroundColor)) < 128 ? 'dark' : 'light';
+}
+
 /** Approximates the system's 200% font size, with the limits that the app sets. */
 export function enlargeText() {
   const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span')];
   const measurements = elements.map((element) => {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+    const { offsetWidth, offsetHeight, role } = element.parentElement;
     return {
       element,
+      isInCircle: offsetWidth === offsetHeight && !role,
       fontFamily,
       fontSize: parseFloat(fontSize),
       lineHeight: parseFloat(lineHeight),
     };
   });
 
-  for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
-    if (!fontFamily.includes('Inter') || element.closest('[aria-hidden="true"]')) continue;
+  for (const { element, isInCircle, fontFamily, fontSize, lineHeight } of measurements) {
+    // The app turns scaling off for the text in a circle, such as an avatar's initial.
+    if (!fontFamily.includes('Inter') || isInCircle) continue;
 
-    const scale = element.closest('[role="tablist"]')
-      ? 1.25
-      : Math.min(2, Math.max(1.2, 36 / fontSize));
+    // Only a tab of the bottom bar has an icon beside its label.
+    const isTabBarLabel = element.closest('[role="tab"]')?.querySelector('[aria-hidden="true"]');
+    const scale = isTabBarLabel ? 1.25 : Math.min(2, Math.max(1.2, 36 / fontSize));
     const keyframe = {
       fontSize: `${fontSize * scale}px`,
       lineHeight: lineHeight ? `${lineHeight * scale}px` : 'normal',

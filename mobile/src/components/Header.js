@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radius, sizes, spacing } from '../styles/theme';
 import { IconButton } from './IconButton';
+import { JoinedCaption } from './JoinedCaption';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -64,11 +65,7 @@ export function Header({ title, subtitle, titleAccessory, hasTopBarRow, isOverla
               </Text>
               {titleAccessory}
             </Row>
-            {subtitle ? (
-              <Text variant="caption" color="onHeaderSecondary">
-                {subtitle}
-              </Text>
-            ) : null}
+            {subtitle ? <JoinedCaption text={subtitle} color="onHeaderSecondary" /> : null}
           </Column>
         ) : null}
         {children}

@@ -3,8 +3,9 @@ import { spacing } from '../styles/theme';
 import { joinSpokenLabel } from '../utils/descriptions';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
+import { JoinedCaption } from './JoinedCaption';
 import { ValueRow } from './Layout';
-import { Caption, Text } from './Text';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
@@ -39,7 +40,7 @@ export function ListRow({
         <Text variant="bodyStrong" color={titleColor}>
           {title}
         </Text>
-        {subtitle ? <Caption>{subtitle}</Caption> : null}
+        {subtitle ? <JoinedCaption text={subtitle} /> : null}
       </ValueRow>
       {trailing === undefined ? defaultTrailing : trailing}
     </Container>

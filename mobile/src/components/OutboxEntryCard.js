@@ -12,10 +12,11 @@ import { describeError } from '../utils/error-messages';
 import { INCIDENT_APPEARANCES } from '../utils/labels';
 import { Badge } from './Badge';
 import { Card } from './Card';
+import { CardHeader } from './CardHeader';
 import { IconButton } from './IconButton';
 import { IconCircle } from './IconCircle';
-import { Column, Row } from './Layout';
-import { Caption, Text } from './Text';
+import { Row } from './Layout';
+import { Text } from './Text';
 
 const HEADING_BUILDERS = {
   fare: ({ amount }) => ({ icon: 'cash-multiple', label: `You paid ${formatFare(amount)}` }),
@@ -57,14 +58,13 @@ export function OutboxEntryCard({ entry }) {
 
   return (
     <Card>
-      <Row>
-        <IconCircle name={icon} tone={tone} />
-        <Column accessible isFlexible>
-          <Text variant="bodyStrong">{label}</Text>
-          <Caption>{joinCaption(targetName, formatPastTime(entry.createdAt, now))}</Caption>
-        </Column>
+      <CardHeader
+        leading={<IconCircle name={icon} tone={tone} />}
+        title={label}
+        caption={joinCaption(targetName, formatPastTime(entry.createdAt, now))}
+      >
         <IconButton icon="delete-outline" label={`Discard: ${label}`} onPress={confirmDiscard} />
-      </Row>
+      </CardHeader>
       {text ? <Text>{text}</Text> : null}
       <Row>
         <StatusBadge entry={entry} />

@@ -3,16 +3,18 @@ import { formatCount, formatReportAge, joinCaption } from '@trofare/common/forma
 import { StyleSheet } from 'react-native';
 import { spacing } from '../styles/theme';
 import { joinSpokenLabel } from '../utils/descriptions';
+import { insertWordBreaks } from '../utils/display-names';
 import { LEVEL_APPEARANCES } from '../utils/labels';
 import { Avatar } from './Avatar';
 import { Badge } from './Badge';
 import { Card } from './Card';
+import { CardHeader } from './CardHeader';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { Notice } from './Notice';
 import { PostPhoto } from './PostPhoto';
-import { Caption, Text } from './Text';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 function TagLink({ tag: { icon, label, screenName, params } }) {
@@ -54,23 +56,17 @@ export function PostCard({ post, tag, now, onToggleLike, onOpenMenu }) {
 
   return (
     <Card>
-      <Row style={styles.header}>
-        <Avatar displayName={author.displayName} />
-        <Column accessible isFlexible>
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {author.displayName}
-          </Text>
-          <Caption>
-            {joinCaption(levelLabel, isOwn && 'you', formatReportAge(createdAt, now))}
-          </Caption>
-        </Column>
+      <CardHeader
+        leading={<Avatar displayName={author.displayName} />}
+        title={insertWordBreaks(author.displayName)}
+        caption={joinCaption(levelLabel, isOwn && 'you', formatReportAge(createdAt, now))}
+      >
         <IconButton
           icon="dots-horizontal"
           label={`Options for the post by ${author.displayName}`}
           onPress={() => onOpenMenu(post)}
-          style={styles.menuButton}
         />
-      </Row>
+      </CardHeader>
       {text ? <Text style={styles.text}>{text}</Text> : null}
       {photoKey ? <PostPhoto post={post} /> : null}
       {status === 'hidden' ? (
@@ -91,8 +87,6 @@ export function PostCard({ post, tag, now, onToggleLike, onOpenMenu }) {
 
 // The negative margins let the 48 dp targets reach into the card's padding.
 const styles = StyleSheet.create({
-  header: { marginVertical: -spacing.xs },
-  menuButton: { marginHorizontal: -spacing.md },
   text: { fontSize: 16, lineHeight: 23 },
   footer: { marginVertical: -spacing.sm },
   tag: { flexShrink: 1 },

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useIsFetching } from '@tanstack/react-query';
 import { joinCaption } from '@trofare/common/format.js';
 import { formatFare } from '@trofare/common/money.js';
+import { ROUTES_KEY } from '../services/query-keys';
 import { describeFareSample, findFareCaveat } from '../utils/descriptions';
 import { ListCard } from './Card';
 import { FareAmount } from './FareAmount';
@@ -9,8 +11,14 @@ import { ListRow } from './ListRow';
 import { SkeletonBlock } from './Skeleton';
 import { Caption } from './Text';
 
+/** Offline or after a failure no fare is on its way, so there is no skeleton. */
+function UnloadedFare() {
+  const isFetching = useIsFetching({ queryKey: ROUTES_KEY, exact: true }) > 0;
+  return isFetching ? <SkeletonBlock width={72} height={24} /> : null;
+}
+
 function RouteFare({ route, isStale }) {
-  if (route.isBundled) return <SkeletonBlock width={72} height={24} />;
+  if (route.isBundled) return <UnloadedFare />;
   if (route.currentFare === null) return <Icon name="plus-circle" size={26} color="primary" />;
 
   return <FareAmount amount={route.currentFare} isStale={isStale} />;

@@ -1,9 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
-import { usePosition } from '../hooks/usePosition';
-import { useRoutes } from '../hooks/useRoutes';
-import { useStations } from '../hooks/useStations';
-import { searchRoutes } from '../utils/route-search';
-import { sortStations } from '../utils/station-order';
+import { useRouteSearch } from '../hooks/useRouteSearch';
 import { ListCard } from './Card';
 import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
@@ -11,15 +6,7 @@ import { PickerModal } from './PickerModal';
 
 /** A full-screen route search. Render it only while it is open. It closes after `onSelect(route)`. */
 export function RoutePicker({ title, onSelect, onClose }) {
-  const { position } = usePosition();
-  const { stations } = useStations();
-  const { routes } = useRoutes({ isCacheOnly: true });
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(
-    () => searchRoutes({ routes, stations: sortStations(stations, position) }, deferredQuery),
-    [routes, stations, position, deferredQuery],
-  );
+  const { query, setQuery, matches } = useRouteSearch();
 
   function selectRoute(route) {
     onSelect(route);

@@ -6,16 +6,14 @@ import { useNow } from './useNow';
 import { useScreenQuery } from './useScreenQuery';
 import { useServices } from './useServices';
 
-const EMPTY_LEADERBOARD = { leaderboardEntries: [], ownEntry: null };
-
-/** `leaderboard` is undefined until it has loaded. A cached week empties on Monday at 00:00. */
+/** `leaderboard` is undefined until it has loaded. A cached week expires on Monday at 00:00. */
 export function useLeaderboard(period) {
   const { http } = useServices();
   const userId = useSelector(selectUserId);
   const weekStart = getWeekStart(useNow());
-  const leaderboardQuery = useScreenQuery(createLeaderboardQuery(http, userId, period));
-  const { data, dataUpdatedAt } = leaderboardQuery;
-  const isEarlierWeek = period === 'week' && dataUpdatedAt < weekStart;
+  const leaderboardQuery = useScreenQuery(
+    createLeaderboardQuery(http, userId, { period, weekStart }),
+  );
 
-  return { leaderboardQuery, leaderboard: data && isEarlierWeek ? EMPTY_LEADERBOARD : data };
+  return { leaderboardQuery, leaderboard: leaderboardQuery.data };
 }

@@ -17,6 +17,11 @@ export function joinSpokenLabel(...parts) {
   return parts.filter(Boolean).join(', ').replaceAll(' → ', ' to ').replaceAll(' · ', ', ');
 }
 
+/** Fits a phrase into a sentence: "Near Madina" becomes "near Madina". */
+export function lowerInitial(phrase) {
+  return phrase[0].toLowerCase() + phrase.slice(1);
+}
+
 /** Returns "Last updated 06:10", or null for a `query` that has never loaded. */
 export function describeLastUpdate({ dataUpdatedAt }, now) {
   return dataUpdatedAt > 0 ? `Last updated ${formatPastTime(dataUpdatedAt, now)}` : null;
@@ -45,6 +50,11 @@ export function findFareCaveat(route, now) {
 /** Describes a national fare change: "Fares went up 15% on 5 Jan". */
 export function describeFareChange({ percent, effectiveDate }) {
   return `Fares went ${percent > 0 ? 'up' : 'down'} ${Math.abs(percent)}% on ${formatDate(effectiveDate, 'd MMM')}`;
+}
+
+/** Returns "3 confirmed", or null for an incident without confirmations. */
+export function describeConfirmations({ confirmCount }) {
+  return confirmCount > 0 ? `${confirmCount} confirmed` : null;
 }
 
 /** Names the location of an incident, or of its unsent body, by its own or its nearest station. */

@@ -2,6 +2,10 @@
 
 export const NO_FARE_TEXT = 'No fare yet – be the first';
 export const NO_QUEUE_REPORT_TEXT = 'No recent report';
+export const UNCOUNTED_FARE_TEXT = 'Not counted yet';
+
+export const DELAYED_BADGE = { label: 'Delayed', tone: 'danger' };
+export const UNCONFIRMED_BADGE = { label: 'Unconfirmed', tone: 'neutral' };
 
 export const LEVEL_APPEARANCES = {
   passenger: { label: 'Passenger', icon: 'seat-passenger' },

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,27 +7,15 @@ import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { SearchField } from '../../components/SearchField';
 import { SuggestRouteButton } from '../../components/SuggestRouteButton';
-import { usePosition } from '../../hooks/usePosition';
-import { useRoutes } from '../../hooks/useRoutes';
+import { useRouteSearch } from '../../hooks/useRouteSearch';
 import { useSavedCommute } from '../../hooks/useSavedCommute';
 import { useSignInGuard } from '../../hooks/useSignInGuard';
-import { useStations } from '../../hooks/useStations';
-import { searchRoutes } from '../../utils/route-search';
-import { sortStations } from '../../utils/station-order';
 
 export function ChooseCommuteScreen({ navigation }) {
-  const { position } = usePosition();
-  const { stations } = useStations();
-  const { routes } = useRoutes({ isCacheOnly: true });
+  const { query, setQuery, matches } = useRouteSearch();
   const { savedRouteId, isSaving, saveCommute } = useSavedCommute();
   const runSignedIn = useSignInGuard();
   const [selectedRouteId, setSelectedRouteId] = useState(null);
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(
-    () => searchRoutes({ routes, stations: sortStations(stations, position) }, deferredQuery),
-    [routes, stations, position, deferredQuery],
-  );
 
   function selectRoute({ id }) {
     setSelectedRouteId(id);

@@ -88,6 +88,14 @@ describe('the commute card', () => {
     expect(getButton(/^At your station, Long queue, 20 min wait/)).toBeVisible();
   });
 
+  it('does not claim "No recent report" when the queues have not loaded', async () => {
+    api.failNextRequest('GET /queues', { status: 400, code: 'invalid_input' });
+
+    await renderCommute();
+
+    expect(getButton('At your station, Queue not loaded')).toBeVisible();
+  });
+
   it('shows the return route from noon', async () => {
     jest.setSystemTime(Date.parse('2027-01-13T12:00:00Z'));
 

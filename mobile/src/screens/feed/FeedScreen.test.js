@@ -47,7 +47,7 @@ describe('the feed', () => {
 
     await openFeed();
 
-    expect(screen.getByTestId('post-list')).toHaveTextContent(/BoldCocoaLegend · 12 min ago/);
+    expect(screen.getByTestId('post-list')).toHaveTextContent(/BoldCocoa.*Legend.*12 min ago/);
   });
 
   it('invites the first post when it is empty', async () => {

@@ -7,7 +7,7 @@ import { ListScreen } from '../../components/ListScreen';
 import { LiveStatus } from '../../components/LiveStatus';
 import { OutboxEntryCard } from '../../components/OutboxEntryCard';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { SectionHeader } from '../../components/SectionHeader';
+import { SectionRow } from '../../components/SectionRow';
 import { useIncidentConfirmation } from '../../hooks/useIncidentConfirmation';
 import { useIncidents } from '../../hooks/useIncidents';
 import { useItemActions } from '../../hooks/useItemActions';
@@ -36,12 +36,10 @@ export function IncidentsScreen({ navigation }) {
 
   function renderRow({ id, item: incident, sectionTitle }) {
     return (
-      <Column gap="md">
-        {sectionTitle ? (
-          <SectionHeader title={sectionTitle}>
-            {id === rows[0].id && <LiveStatus query={incidentsQuery} />}
-          </SectionHeader>
-        ) : null}
+      <SectionRow
+        sectionTitle={sectionTitle}
+        titleAccessory={id === rows[0].id && <LiveStatus query={incidentsQuery} />}
+      >
         <IncidentCard
           incident={incident}
           stations={stations}
@@ -50,7 +48,7 @@ export function IncidentsScreen({ navigation }) {
           now={now}
           onConfirm={() => submitConfirmation(incident)}
         />
-      </Column>
+      </SectionRow>
     );
   }
 

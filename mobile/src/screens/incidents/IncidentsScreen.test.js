@@ -61,7 +61,7 @@ it('names a position by its nearest station', async () => {
 
   await openIncidents();
 
-  expect(screen.getByText('Near Madina · just now')).toBeVisible();
+  expect(screen.getByText('Near Madina')).toBeVisible();
 });
 
 it('replaces the empty state on an incident:new event', async () => {

@@ -5,6 +5,7 @@ import {
   openTab,
   pressButton,
   renderApp,
+  restartApp,
   setOnline,
   signInWithEmail,
 } from '../../../tests/support';
@@ -87,4 +88,15 @@ it('dates the ranks while offline', async () => {
 
   expect(screen.getByText('Rider1')).toBeVisible();
   expect(screen.getByText('Offline · Last updated 06:42')).toBeVisible();
+});
+
+it("needs a connection on Monday when only last week's ranks are cached", async () => {
+  createRankedUsers([10]);
+  await openLeaderboard();
+  await setOnline(false);
+
+  await restartApp(() => jest.setSystemTime(Date.parse('2027-01-18T00:00:00Z')));
+  await openScreen('Leaderboard');
+
+  expect(screen.getByText('Needs connection')).toBeVisible();
 });

@@ -35,11 +35,11 @@ export function MeScreen() {
         <>
           <PointsCard user={user} updatedAt={profileQuery.dataUpdatedAt} />
           <ConnectionNotice query={profileQuery} />
-          <CommuteLinks user={user} />
         </>
       ) : (
         <QueryPlaceholder query={profileQuery} skeleton={<PointsCardSkeleton />} />
       )}
+      <CommuteLinks user={user} />
       <ActivityLinks />
       <AccountLinks isAdmin={user?.role === 'admin'} />
     </Screen>

@@ -2,15 +2,20 @@ import { joinCaption } from '@trofare/common/format.js';
 import { isIncidentExpired } from '@trofare/common/incidents.js';
 import { formatFare } from '@trofare/common/money.js';
 import { formatQueueWait, QUEUE_LEVEL_TITLES } from '@trofare/common/queues.js';
-import { describeIncidentLocation } from '../../utils/descriptions';
-import { INCIDENT_APPEARANCES, QUEUE_LEVEL_TONES, VEHICLE_APPEARANCES } from '../../utils/labels';
+import { describeConfirmations, describeIncidentLocation } from '../../utils/descriptions';
+import {
+  INCIDENT_APPEARANCES,
+  QUEUE_LEVEL_TONES,
+  UNCOUNTED_FARE_TEXT,
+  VEHICLE_APPEARANCES,
+} from '../../utils/labels';
 
 const HIDDEN_STATUS = {
   badge: { tone: 'danger', icon: 'eye-off', label: 'Hidden by a moderator' },
   explanation: 'Other riders cannot see it, and it earns no points.',
 };
 const UNCOUNTED_STATUS = {
-  badge: { tone: 'warning', icon: 'scale-balance', label: 'Not counted yet' },
+  badge: { tone: 'warning', icon: 'scale-balance', label: UNCOUNTED_FARE_TEXT },
   explanation: 'It is far from the usual fare. It counts once 2 other riders agree.',
 };
 
@@ -36,7 +41,7 @@ function summarizeQueueReport(report, { stationsById }) {
 
 function summarizeIncident(incident, { stations, now }) {
   const { icon, tone, label } = INCIDENT_APPEARANCES[incident.type];
-  const confirmationText = incident.confirmCount > 0 && `${incident.confirmCount} confirmed`;
+  const confirmationText = describeConfirmations(incident);
   const badge = isIncidentExpired(incident, now)
     ? { tone: 'neutral', label: joinCaption('Ended', confirmationText) }
     : { tone: 'success', label: joinCaption('Active', confirmationText) };

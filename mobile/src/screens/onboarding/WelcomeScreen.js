@@ -44,12 +44,12 @@ export function WelcomeScreen({ navigation }) {
           <ListRow
             icon="cash-multiple"
             title="Fares from real riders"
-            subtitle="See what others paid on your route today."
+            subtitle="See what others paid today."
           />
           <ListRow
             icon="account-group"
             title="Queues and trains, live"
-            subtitle="Check the station before you leave home."
+            subtitle="Check before you leave home."
           />
           <ListRow
             icon="eye-off"

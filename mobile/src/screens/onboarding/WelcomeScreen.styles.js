@@ -9,7 +9,7 @@ export const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.header,
   },
-  headline: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  headline: { gap: spacing.md, padding: spacing.lg },
   illustration: { alignItems: 'center' },
   benefits: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

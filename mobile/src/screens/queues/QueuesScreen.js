@@ -54,8 +54,7 @@ export function QueuesScreen() {
         <StationQueueCard
           station={station}
           queue={queuesByStationId.get(station.id)}
-          isLoaded={isLoaded}
-          isLoading={queuesQuery.isLoading}
+          queuesQuery={queuesQuery}
           hasPendingReport={pendingEntries.some(({ body }) => body.stationId === station.id)}
           position={position}
           now={now}

@@ -1,13 +1,16 @@
-import { MAX_NOTE_LENGTH } from '@trofare/common/limits.js';
+import { VEHICLES } from '@trofare/common/fares.js';
 import { formatAmount, parseFareAmount } from '@trofare/common/money.js';
 import { Button } from '../../components/Button';
+import { ChoiceField } from '../../components/ChoiceField';
+import { NoteField } from '../../components/NoteField';
 import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
 import { useItemSubmission } from '../../hooks/useItemSubmission';
 import { useRoutes } from '../../hooks/useRoutes';
 import { useScreenForm } from '../../hooks/useScreenForm';
+import { VEHICLE_APPEARANCES } from '../../utils/labels';
 import { AmountField } from './components/AmountField';
-import { VehicleField } from './components/VehicleField';
+
+const VEHICLE_OPTIONS = VEHICLES.map((value) => ({ value, ...VEHICLE_APPEARANCES[value] }));
 
 /** Takes `{ routeId }` to report a fare, or `{ report }` to edit one. */
 export function ReportFareSheet({ route: { params } }) {
@@ -46,14 +49,13 @@ export function ReportFareSheet({ route: { params } }) {
       }
     >
       <AmountField control={form.control} currentFare={route?.currentFare} />
-      <VehicleField control={form.control} />
-      <TextField
+      <ChoiceField
         control={form.control}
-        name="note"
-        label="Add a note (optional)"
-        isLabelInline
-        characterLimit={MAX_NOTE_LENGTH}
+        name="vehicle"
+        label="Vehicle"
+        options={VEHICLE_OPTIONS}
       />
+      <NoteField control={form.control} />
     </Sheet>
   );
 }

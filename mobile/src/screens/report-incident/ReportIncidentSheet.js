@@ -1,11 +1,10 @@
 import { roundPosition } from '@trofare/common/geo.js';
 import { INCIDENT_TYPES } from '@trofare/common/incidents.js';
-import { MAX_NOTE_LENGTH } from '@trofare/common/limits.js';
 import { useEffect, useRef } from 'react';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { NoteField } from '../../components/NoteField';
 import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
 import { TileField } from '../../components/TileField';
 import { useItemSubmission } from '../../hooks/useItemSubmission';
 import { usePosition } from '../../hooks/usePosition';
@@ -65,15 +64,7 @@ export function ReportIncidentSheet({ route: { params } }) {
           permission={permission}
         />
       )}
-      <TextField
-        control={form.control}
-        name="note"
-        label="Add a note (optional)"
-        isLabelInline
-        multiline
-        submitBehavior="blurAndSubmit"
-        characterLimit={MAX_NOTE_LENGTH}
-      />
+      <NoteField control={form.control} multiline submitBehavior="blurAndSubmit" />
     </Sheet>
   );
 }

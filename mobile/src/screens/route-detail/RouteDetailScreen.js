@@ -1,15 +1,12 @@
 import { getRouteRoom } from '@trofare/common/rooms.js';
-import { Button } from '../../components/Button';
 import { ConnectionNotice } from '../../components/ConnectionNotice';
-import { EmptyState } from '../../components/EmptyState';
+import { DetailPlaceholderScreen } from '../../components/DetailPlaceholderScreen';
 import { IconButton } from '../../components/IconButton';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';
 import { useRooms } from '../../hooks/useRooms';
 import { useServices } from '../../hooks/useServices';
 import { useStations } from '../../hooks/useStations';
-import { describeError } from '../../utils/error-messages';
 import { FareCard } from './components/FareCard';
 import { FareReportList } from './components/FareReportList';
 import { RouteActions } from './components/RouteActions';
@@ -27,19 +24,13 @@ export function RouteDetailScreen({ navigation, route: { params } }) {
 
   if (isRemoved || !route) {
     return (
-      <Screen isOverlapped title="Route" onBack={navigation.goBack}>
-        {isRemoved ? (
-          <EmptyState {...describeError(detailQuery.error)}>
-            <Button
-              label="Find another route"
-              variant="tonal"
-              onPress={() => navigation.popTo('Tabs', { screen: 'Fares' })}
-            />
-          </EmptyState>
-        ) : (
-          <QueryPlaceholder query={detailQuery} />
-        )}
-      </Screen>
+      <DetailPlaceholderScreen
+        title="Route"
+        query={detailQuery}
+        isRemoved={isRemoved}
+        exitLabel="Find another route"
+        tabName="Fares"
+      />
     );
   }
 

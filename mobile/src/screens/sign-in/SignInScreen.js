@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
@@ -33,7 +34,7 @@ export function SignInScreen({ navigation, route: { params } }) {
       )}
       <Column align="center">
         <Caption align="center">By signing in you accept the community rules.</Caption>
-        <Row isWrapped gap="lg">
+        <Row isWrapped gap="lg" style={styles.links}>
           <Button
             label="Community rules"
             variant="text"
@@ -45,3 +46,5 @@ export function SignInScreen({ navigation, route: { params } }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ links: { justifyContent: 'center' } });

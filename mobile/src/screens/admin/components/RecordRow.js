@@ -2,8 +2,6 @@ import { Badge } from '../../../components/Badge';
 import { ListCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 
-export const UNCONFIRMED_BADGE = { label: 'Unconfirmed', tone: 'warning' };
-
 /** A card with one ListRow. `badge` holds Badge's props, or is falsy. */
 export function RecordRow({ badge, ...rowProps }) {
   return (

@@ -1,11 +1,11 @@
 import { groupByKey } from '@trofare/common/collections.js';
 import { joinCaption } from '@trofare/common/format.js';
 import { useMemo } from 'react';
-import { Column } from '../../../components/Layout';
-import { SectionHeader } from '../../../components/SectionHeader';
+import { SectionRow } from '../../../components/SectionRow';
 import { useNow } from '../../../hooks/useNow';
 import { useStations } from '../../../hooks/useStations';
 import { useTimetable } from '../../../hooks/useTimetable';
+import { DELAYED_BADGE } from '../../../utils/labels';
 import { RecordRow } from '../components/RecordRow';
 import { SearchListScreen } from '../components/SearchListScreen';
 import { flattenSections } from '../../../utils/list-sections';
@@ -57,15 +57,14 @@ export function DepartureListScreen({ navigation }) {
 
   function renderRow({ item: { departure, title, subtitle }, sectionTitle }) {
     return (
-      <Column gap="md">
-        {sectionTitle ? <SectionHeader title={sectionTitle} /> : null}
+      <SectionRow sectionTitle={sectionTitle}>
         <RecordRow
           title={title}
           subtitle={subtitle}
-          badge={hasActiveDelayFlag(departure, now) && { label: 'Delayed', tone: 'danger' }}
+          badge={hasActiveDelayFlag(departure, now) && DELAYED_BADGE}
           onPress={() => navigation.navigate('AdminDepartureForm', { departure })}
         />
-      </Column>
+      </SectionRow>
     );
   }
 

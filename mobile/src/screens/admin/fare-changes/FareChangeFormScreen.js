@@ -1,10 +1,10 @@
 import { MAX_FARE_CHANGE_PERCENT, MIN_FARE_CHANGE_PERCENT } from '@trofare/common/limits.js';
 import { Card } from '../../../components/Card';
+import { ChoiceField } from '../../../components/ChoiceField';
 import { Notice } from '../../../components/Notice';
 import { TextField } from '../../../components/TextField';
 import { useNow } from '../../../hooks/useNow';
 import { useScreenForm } from '../../../hooks/useScreenForm';
-import { ChoiceField } from '../components/ChoiceField';
 import { DateField } from '../components/DateField';
 import { FormScreen } from '../components/FormScreen';
 import { useRecordSave } from '../hooks/useRecordWrites';

@@ -37,7 +37,8 @@ describe('the hub', () => {
 
     await openAdminScreen('Admin');
 
-    expect(screen.getByText('1 flagged · 1 route suggestion')).toBeVisible();
+    expect(screen.getByText('1 flagged')).toBeVisible();
+    expect(screen.getByText('1 route suggestion')).toBeVisible();
   });
 
   it('counts the records of a section', async () => {

@@ -1,9 +1,10 @@
 import { formatCount, joinCaption } from '@trofare/common/format.js';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { JoinedCaption } from '../../../components/JoinedCaption';
 import { Column, Row } from '../../../components/Layout';
 import { SkeletonBlock } from '../../../components/Skeleton';
-import { Caption, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 
 function PendingCount({ reviewItems }) {
   const pendingItems = reviewItems.filter(({ isPending }) => isPending);
@@ -19,7 +20,7 @@ function PendingCount({ reviewItems }) {
       <Text variant="numberLarge">{pendingItems.length}</Text>
       <Column isFlexible>
         <Text variant="bodyStrong">waiting for review</Text>
-        <Caption>{detail || 'You are all caught up'}</Caption>
+        <JoinedCaption text={detail || 'You are all caught up'} />
       </Column>
     </Row>
   );

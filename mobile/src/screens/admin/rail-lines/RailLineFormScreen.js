@@ -106,7 +106,7 @@ export function RailLineFormScreen({ route: { params } }) {
           control={control}
           name="timetableSource"
           label="Timetable source (optional)"
-          placeholder="Who published the times"
+          placeholder="Who published it"
           maxLength={MAX_LABEL_LENGTH}
         />
         <DateField control={control} name="dateText" label="Timetable date (optional)" isOptional />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@trofare/common/format.js';
-import { RecordRow, UNCONFIRMED_BADGE } from '../components/RecordRow';
+import { UNCONFIRMED_BADGE } from '../../../utils/labels';
+import { RecordRow } from '../components/RecordRow';
 
 export function RailLineRow({ railLine }) {
   const navigation = useNavigation();

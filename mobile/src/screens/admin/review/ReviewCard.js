@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Column, Row } from '../../../components/Layout';
-import { Caption, Text } from '../../../components/Text';
+import { CardHeader } from '../../../components/CardHeader';
+import { Row } from '../../../components/Layout';
+import { insertWordBreaks } from '../../../utils/display-names';
 
 const KIND_LABELS = {
   post: 'Post',
@@ -21,14 +22,13 @@ export function ReviewCard({ item, now, menuButton, decisions, children }) {
 
   return (
     <Card>
-      <Row>
-        <Avatar displayName={displayName} />
-        <Column accessible isFlexible>
-          <Text variant="bodyStrong">{displayName}</Text>
-          <Caption>{joinCaption(kindLabel, formatReportAge(item.createdAt, now))}</Caption>
-        </Column>
+      <CardHeader
+        leading={<Avatar displayName={displayName} />}
+        title={insertWordBreaks(displayName)}
+        caption={joinCaption(kindLabel, formatReportAge(item.createdAt, now))}
+      >
         {menuButton}
-      </Row>
+      </CardHeader>
       {children}
       <Row gap="sm" isWrapped>
         {decisions.map((decision) => (

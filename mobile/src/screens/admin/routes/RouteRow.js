@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { UNCONFIRMED_BADGE } from '../../../utils/labels';
 import { getStationName } from '../../../utils/station-name';
-import { RecordRow, UNCONFIRMED_BADGE } from '../components/RecordRow';
+import { RecordRow } from '../components/RecordRow';
 
 const MAX_NAMED_STATION_COUNT = 2;
 

@@ -56,7 +56,7 @@ export function CoordinatesField({ form, name, stationId }) {
           name={name}
           label="Coordinates"
           icon="map-marker-outline"
-          placeholder="Latitude, longitude"
+          placeholder="5.6785, -0.1716"
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
           autoCorrect={false}

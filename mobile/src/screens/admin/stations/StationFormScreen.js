@@ -2,9 +2,9 @@ import { CommonActions } from '@react-navigation/native';
 import { calculateDistanceMeters } from '@trofare/common/geo.js';
 import { countCharacters, MAX_ALIAS_COUNT, MAX_NAME_LENGTH } from '@trofare/common/limits.js';
 import { Card, ListCard } from '../../../components/Card';
+import { ChoiceField } from '../../../components/ChoiceField';
 import { useScreenForm } from '../../../hooks/useScreenForm';
 import { useStations } from '../../../hooks/useStations';
-import { ChoiceField } from '../components/ChoiceField';
 import { FormScreen } from '../components/FormScreen';
 import { NameField } from '../components/NameField';
 import { SwitchField } from '../components/SwitchField';
@@ -119,7 +119,7 @@ export function StationFormScreen({ navigation, route: { params } }) {
           control={control}
           name="name"
           label="Name"
-          placeholder="As the mates call it"
+          placeholder="As mates call it"
           validate={validateName}
         />
         <NameField

@@ -1,15 +1,11 @@
-import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Row, ValueRow } from '../../../components/Layout';
-import { Caption, Text } from '../../../components/Text';
+import { ListCard } from '../../../components/Card';
+import { RestrictedRiderRow } from '../../../components/RestrictedRiderRow';
 import { useDialog } from '../../../hooks/useDialog';
 import { useOnlineMutation } from '../../../hooks/useOnlineMutation';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { deleteSuspension } from '../../../services/api/admin.api';
 import { removeCachedRecord } from '../../../services/record-cache';
-import { formatDate } from '../../../utils/dates';
 import { AdminListScreen } from '../components/AdminListScreen';
 import { useAdminList } from '../hooks/useAdminList';
 
@@ -35,24 +31,20 @@ export function SuspensionListScreen() {
       confirmLabel: 'Lift suspension',
       onConfirm: () => liftSuspension(id),
     };
-    const liftButton = (
-      <Button
-        label="Lift"
-        aria-label={`Lift the suspension of ${displayName}`}
-        variant="outline"
-        onPress={() => showConfirmation(confirmation)}
-      />
-    );
+    const buttonProps = {
+      label: 'Lift',
+      'aria-label': `Lift the suspension of ${displayName}`,
+      onPress: () => showConfirmation(confirmation),
+    };
+
     return (
-      <Card>
-        <Row>
-          <Avatar displayName={displayName} />
-          <ValueRow isFlexible value={liftButton}>
-            <Text variant="bodyStrong">{displayName}</Text>
-            <Caption>{`Since ${formatDate(createdAt)}`}</Caption>
-          </ValueRow>
-        </Row>
-      </Card>
+      <ListCard>
+        <RestrictedRiderRow
+          displayName={displayName}
+          createdAt={createdAt}
+          buttonProps={buttonProps}
+        />
+      </ListCard>
     );
   }
 

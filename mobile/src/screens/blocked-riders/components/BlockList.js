@@ -1,12 +1,8 @@
-import { StyleSheet } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { ConnectionNotice } from '../../../components/ConnectionNotice';
 import { EmptyState } from '../../../components/EmptyState';
-import { Row, ValueRow } from '../../../components/Layout';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
-import { Caption, Text } from '../../../components/Text';
+import { RestrictedRiderRow } from '../../../components/RestrictedRiderRow';
 import { useOnlineMutation } from '../../../hooks/useOnlineMutation';
 import { useScreenQuery } from '../../../hooks/useScreenQuery';
 import { useServices } from '../../../hooks/useServices';
@@ -14,28 +10,21 @@ import { useToast } from '../../../hooks/useToast';
 import { createBlocksQuery, deleteBlock } from '../../../services/api/profile.api';
 import { patchQueryData } from '../../../services/cache-updates';
 import { getUserKey } from '../../../services/query-keys';
-import { spacing } from '../../../styles/theme';
-import { formatDate } from '../../../utils/dates';
-import { insertWordBreaks } from '../../../utils/display-names';
 
 function BlockRow({ block: { author, createdAt }, isUnblocking, onUnblock }) {
-  const unblockButton = (
-    <Button
-      label="Unblock"
-      aria-label={`Unblock ${author.displayName}`}
-      variant="outline"
-      isLoading={isUnblocking}
-      onPress={onUnblock}
-    />
-  );
+  const buttonProps = {
+    label: 'Unblock',
+    'aria-label': `Unblock ${author.displayName}`,
+    isLoading: isUnblocking,
+    onPress: onUnblock,
+  };
+
   return (
-    <Row style={styles.row}>
-      <Avatar displayName={author.displayName} />
-      <ValueRow isFlexible value={unblockButton}>
-        <Text variant="bodyStrong">{insertWordBreaks(author.displayName)}</Text>
-        <Caption>{`Since ${formatDate(createdAt)}`}</Caption>
-      </ValueRow>
-    </Row>
+    <RestrictedRiderRow
+      displayName={author.displayName}
+      createdAt={createdAt}
+      buttonProps={buttonProps}
+    />
   );
 }
 
@@ -86,5 +75,3 @@ export function BlockList({ userId }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatReportAge, joinCaption } from '@trofare/common/format.js';
 import { formatFare } from '@trofare/common/money.js';
-import { formatQueueWait, QUEUE_LEVEL_TITLES } from '@trofare/common/queues.js';
+import { formatQueueWait } from '@trofare/common/queues.js';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { FareAmount } from '../../../components/FareAmount';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { JoinedCaption } from '../../../components/JoinedCaption';
 import { Column, Divider, Row } from '../../../components/Layout';
-import { QueueBadge } from '../../../components/QueueBadge';
+import { describeQueueStatus, QueueStatus } from '../../../components/QueueStatus';
 import { Caption, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { WovenStripe } from '../../../components/WovenStripe';
 import { useQueues } from '../../../hooks/useQueues';
 import { spacing } from '../../../styles/theme';
 import { describeFareSample, findFareCaveat, joinSpokenLabel } from '../../../utils/descriptions';
-import { NO_QUEUE_REPORT_TEXT } from '../../../utils/labels';
 import { useCommute } from '../hooks/useCommute';
 
 function CommuteFare({ heading, route, now }) {
@@ -34,38 +35,43 @@ function CommuteFare({ heading, route, now }) {
       style={styles.fare}
     >
       <Row isSpread gap="sm">
-        <Column>
+        <Column style={styles.routeText}>
           <Caption variant="captionStrong">{heading}</Caption>
           <Text variant="section">{route.label}</Text>
-          <Caption>{sampleText}</Caption>
         </Column>
         {route.currentFare !== null && (
           <FareAmount amount={route.currentFare} variant="numberLarge" isStale={caveat !== null} />
         )}
       </Row>
+      <JoinedCaption text={sampleText} />
     </Touchable>
   );
 }
 
 function CommuteQueue({ stationId, now }) {
   const navigation = useNavigation();
-  const queue = useQueues(now).queuesByStationId.get(stationId);
-  const waitText =
-    queue && joinCaption(formatQueueWait(queue), formatReportAge(queue.observedAt, now));
+  const { queuesQuery, queuesByStationId } = useQueues(now);
+  const queue = queuesByStationId.get(stationId);
+  const ageText = queue && formatReportAge(queue.observedAt, now);
 
   return (
     <Touchable
       aria-label={joinSpokenLabel(
         'At your station',
-        queue ? QUEUE_LEVEL_TITLES[queue.level] : NO_QUEUE_REPORT_TEXT,
-        waitText,
+        describeQueueStatus(queue, queuesQuery),
+        ageText,
       )}
       onPress={() => navigation.navigate('StationDetail', { stationId })}
       style={styles.queue}
     >
       <Row gap="sm" isWrapped>
-        <QueueBadge level={queue?.level} />
-        <Caption>{waitText ?? 'on the queue'}</Caption>
+        {!queue && <Icon name="account-group" />}
+        <QueueStatus queue={queue} queuesQuery={queuesQuery} />
+        {queue && (
+          <Column style={styles.waitText}>
+            <JoinedCaption text={joinCaption(formatQueueWait(queue), ageText)} />
+          </Column>
+        )}
       </Row>
     </Touchable>
   );
@@ -106,6 +112,8 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
   fare: { paddingVertical: spacing.md },
 
+  routeText: { flexShrink: 1 },
+  waitText: { flexGrow: 1, flexBasis: '45%' },
   queue: { flex: 1, paddingVertical: spacing.md },
   swap: { marginRight: -spacing.md },
 });

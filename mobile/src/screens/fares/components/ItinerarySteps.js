@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
+import { JoinedCaption } from '../../../components/JoinedCaption';
 import { Column, Row, ValueRow } from '../../../components/Layout';
-import { Caption, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook, radius, sizes, spacing } from '../../../styles/theme';
 import { describeFareSample, findFareCaveat, joinSpokenLabel } from '../../../utils/descriptions';
@@ -56,8 +57,8 @@ export function LegStep({ legDetail, isFirst, now }) {
           >
             <Text variant="bodyStrong">{title}</Text>
           </ValueRow>
-          <Caption>{boardingText}</Caption>
-          <Caption>{sampleText}</Caption>
+          <JoinedCaption text={boardingText} />
+          <JoinedCaption text={sampleText} />
         </Column>
         {incidentBadges.map((badge) => (
           <Row key={badge.label}>

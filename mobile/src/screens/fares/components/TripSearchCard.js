@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { Column, Divider, Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { StationPicker } from '../../../components/StationPicker';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -13,11 +13,27 @@ import { createStylesHook, radius, spacing } from '../../../styles/theme';
 import { joinSpokenLabel } from '../../../utils/descriptions';
 
 const PROMPTS = { origin: 'From which station?', dest: 'Where to?' };
+const MARKER_WIDTH = 30;
 
-function StationSlot({ prompt, station, onPress, onClear }) {
+/** The slot's circle, with its half of the line to the other slot's circle. */
+function SlotMarker({ isOrigin }) {
   const styles = useStyles();
+
+  return (
+    <Column align="center" gap="xs" style={styles.marker}>
+      <View style={[styles.connector, !isOrigin && styles.connected]} />
+      <Icon name={isOrigin ? 'circle-outline' : 'circle'} size={14} color="primary" />
+      <View style={[styles.connector, isOrigin && styles.connected]} />
+    </Column>
+  );
+}
+
+function StationSlot({ slotName, station, onPress, onClear }) {
+  const styles = useStyles();
+  const prompt = PROMPTS[slotName];
   return (
     <Row gap="none">
+      <SlotMarker isOrigin={slotName === 'origin'} />
       <Touchable
         aria-label={joinSpokenLabel(prompt, station?.name)}
         onPress={onPress}
@@ -42,7 +58,7 @@ export function TripSearchCard({ origin, dest, onChange }) {
   function renderSlot(slotName) {
     return (
       <StationSlot
-        prompt={PROMPTS[slotName]}
+        slotName={slotName}
         station={search[slotName]}
         onPress={() => setOpenSlotName(slotName)}
         onClear={() => onChange({ ...search, [slotName]: undefined })}
@@ -57,14 +73,9 @@ export function TripSearchCard({ origin, dest, onChange }) {
 
   return (
     <Row gap="sm" style={styles.card}>
-      <Column align="center" gap="xs" style={styles.markers}>
-        <Icon name="circle-outline" size={14} color="primary" />
-        <View style={styles.connector} />
-        <Icon name="circle" size={14} color="primary" />
-      </Column>
       <Column isFlexible>
         {renderSlot('origin')}
-        <Divider />
+        <View style={styles.divider} />
         {renderSlot('dest')}
       </Column>
       <IconButton
@@ -94,12 +105,9 @@ export function TripSearchCard({ origin, dest, onChange }) {
 
 const useStyles = createStylesHook((colors) => ({
   card: { paddingHorizontal: spacing.md, borderRadius: radius.card, backgroundColor: colors.card },
-  markers: { paddingHorizontal: spacing.xs },
-  connector: {
-    width: 2,
-    height: 26,
-    borderRadius: radius.pill,
-    backgroundColor: colors.inputBorder,
-  },
+  marker: { width: MARKER_WIDTH, alignSelf: 'stretch', paddingRight: spacing.sm },
+  connector: { flex: 1, width: 2 },
+  connected: { backgroundColor: colors.inputBorder },
+  divider: { height: 1, marginTop: -1, marginLeft: MARKER_WIDTH, backgroundColor: colors.border },
   slot: { flex: 1, paddingVertical: spacing.sm },
 }));

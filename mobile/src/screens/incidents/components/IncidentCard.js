@@ -3,14 +3,19 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { CardHeader } from '../../../components/CardHeader';
 import { IconButton } from '../../../components/IconButton';
 import { IconCircle } from '../../../components/IconCircle';
-import { Column, Row } from '../../../components/Layout';
-import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { Row } from '../../../components/Layout';
+import { Skeleton, SkeletonBlock, SkeletonHeader } from '../../../components/Skeleton';
 import { Caption, Text } from '../../../components/Text';
 import { useDialog } from '../../../hooks/useDialog';
 import { sizes, spacing } from '../../../styles/theme';
-import { describeIncidentLocation, joinSpokenLabel } from '../../../utils/descriptions';
+import {
+  describeConfirmations,
+  describeIncidentLocation,
+  joinSpokenLabel,
+} from '../../../utils/descriptions';
 import { INCIDENT_APPEARANCES } from '../../../utils/labels';
 
 const RELATION_BADGES = {
@@ -21,31 +26,29 @@ const RELATION_BADGES = {
 /** `userRelation` is `reported`, `confirmed` or null. `actions` fills the card's menu. */
 export function IncidentCard({ incident, stations, userRelation, actions, now, onConfirm }) {
   const { showMenu } = useDialog();
-  const { type, note, author, observedAt, confirmCount } = incident;
+  const { type, note, author, observedAt } = incident;
   const { icon, tone, label } = INCIDENT_APPEARANCES[type];
   const locationText = describeIncidentLocation(incident, stations);
   const spokenName = joinSpokenLabel(label, locationText);
 
   return (
     <Card style={styles.card}>
-      <Row>
-        <IconCircle name={icon} tone={tone} />
-        <Column accessible isFlexible>
-          <Text variant="bodyStrong">{label}</Text>
-          <Caption>{joinCaption(locationText, formatReportAge(observedAt, now))}</Caption>
-        </Column>
+      <CardHeader
+        leading={<IconCircle name={icon} tone={tone} />}
+        title={label}
+        caption={joinCaption(locationText, formatReportAge(observedAt, now))}
+      >
         {actions.length > 0 && (
           <IconButton
             icon="dots-horizontal"
             label={`Options: ${spokenName}`}
             onPress={() => showMenu({ title: `Report by ${author.displayName}`, actions })}
-            style={styles.menuButton}
           />
         )}
-      </Row>
+      </CardHeader>
       {note ? <Text>{note}</Text> : null}
       <Row isSpread style={styles.confirmations}>
-        <Caption>{confirmCount > 0 ? `${confirmCount} confirmed` : 'Not confirmed yet'}</Caption>
+        <Caption>{describeConfirmations(incident) ?? 'Not confirmed yet'}</Caption>
         {userRelation ? (
           <Badge {...RELATION_BADGES[userRelation]} />
         ) : (
@@ -65,13 +68,7 @@ export function IncidentCard({ incident, stations, userRelation, actions, now, o
 export function IncidentListSkeleton() {
   return (
     <Skeleton count={4}>
-      <Row>
-        <SkeletonBlock width={sizes.iconCircle} height={sizes.iconCircle} />
-        <Column isFlexible gap="sm">
-          <SkeletonBlock width="40%" />
-          <SkeletonBlock width="60%" height={10} />
-        </Column>
-      </Row>
+      <SkeletonHeader />
       <Row isSpread>
         <SkeletonBlock width={88} height={10} />
         <SkeletonBlock width={120} height={36} />
@@ -82,7 +79,6 @@ export function IncidentListSkeleton() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
-  menuButton: { marginHorizontal: -spacing.sm, marginVertical: -spacing.xs },
   // The card keeps its height when a badge replaces the button.
   confirmations: { minHeight: sizes.touchTarget, alignContent: 'center' },
 });

@@ -6,7 +6,15 @@ import { useDialog } from '../../../hooks/useDialog';
 import { useSavedCommute } from '../../../hooks/useSavedCommute';
 import { useSavedRoute } from '../../../hooks/useSavedRoute';
 
-export function CommuteLinks({ user: { morningTime, afternoonTime, spikeAlerts } }) {
+function describeAlertSettings({ morningTime, afternoonTime, spikeAlerts }) {
+  return joinCaption(
+    `${morningTime} and ${afternoonTime}`,
+    `queue alerts ${spikeAlerts ? 'on' : 'off'}`,
+  );
+}
+
+/** The rows have no subtitles until `user` has loaded. */
+export function CommuteLinks({ user }) {
   const navigation = useNavigation();
   const { showMenu } = useDialog();
   const { savedRouteId, confirmCommuteRemoval } = useSavedCommute();
@@ -38,16 +46,13 @@ export function CommuteLinks({ user: { morningTime, afternoonTime, spikeAlerts }
       <ListRow
         icon="bookmark"
         title="My commute"
-        subtitle={savedRouteId ? routeLabel : 'Choose the route you take most'}
+        subtitle={user && (savedRouteId ? routeLabel : 'Choose the route you take most')}
         onPress={savedRouteId ? showCommuteMenu : openRoutePicker}
       />
       <ListRow
         icon="bell"
         title="Notifications"
-        subtitle={joinCaption(
-          `${morningTime} and ${afternoonTime}`,
-          `queue alerts ${spikeAlerts ? 'on' : 'off'}`,
-        )}
+        subtitle={user && describeAlertSettings(user)}
         onPress={() => navigation.navigate('NotificationSettings')}
       />
     </ListCard>

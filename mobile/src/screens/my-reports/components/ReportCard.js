@@ -4,6 +4,7 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
+import { JoinedCaption } from '../../../components/JoinedCaption';
 import { Column, Row } from '../../../components/Layout';
 import { QueueBars } from '../../../components/QueueBars';
 import { Caption, Text } from '../../../components/Text';
@@ -28,7 +29,7 @@ export function ReportCard({ report: { note, observedAt }, summary, now, onPress
         </IconCircle>
         <Column isFlexible>
           <Text variant="bodyStrong">{title}</Text>
-          <Caption>{caption}</Caption>
+          <JoinedCaption text={caption} />
         </Column>
         <Icon name="dots-horizontal" />
       </Row>

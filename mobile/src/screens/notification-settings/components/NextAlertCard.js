@@ -1,5 +1,5 @@
 import { buildCommuteAlert, findNextCommuteTime } from '@trofare/common/alerts.js';
-import { DAY_MS, formatClockTime, getDayStart } from '@trofare/common/time.js';
+import { formatClockTime } from '@trofare/common/time.js';
 import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { Minibus } from '../../../components/Minibus';
@@ -7,14 +7,11 @@ import { Caption, Text } from '../../../components/Text';
 import { useCachedCommute } from '../../../hooks/useCachedCommute';
 import { useNow } from '../../../hooks/useNow';
 import { createStylesHook, radius, spacing } from '../../../styles/theme';
-import { formatDate } from '../../../utils/dates';
+import { formatUpcomingDay } from '../../../utils/dates';
 import { joinSpokenLabel } from '../../../utils/descriptions';
 
-const RELATIVE_DAY_NAMES = ['Today', 'Tomorrow'];
-
 function formatDueTime(dueAt, now) {
-  const dayOffset = (getDayStart(dueAt) - getDayStart(now)) / DAY_MS;
-  const dayName = RELATIVE_DAY_NAMES[dayOffset] ?? formatDate(dueAt, 'EEEE');
+  const dayName = formatUpcomingDay(dueAt, now) ?? 'Today';
   return `${dayName} at ${formatClockTime(dueAt)}`;
 }
 

@@ -1,47 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDistance, formatReportAge, joinCaption } from '@trofare/common/format.js';
 import { calculateDistanceMeters } from '@trofare/common/geo.js';
-import { formatQueueWait, QUEUE_LEVEL_TITLES } from '@trofare/common/queues.js';
+import { formatQueueWait } from '@trofare/common/queues.js';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { ListCard } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
-import { QueueBadge } from '../../../components/QueueBadge';
-import { SkeletonBlock } from '../../../components/Skeleton';
+import { describeQueueStatus, QueueStatus } from '../../../components/QueueStatus';
 import { Caption } from '../../../components/Text';
 import { spacing } from '../../../styles/theme';
-import { NO_QUEUE_REPORT_TEXT, STATION_APPEARANCES } from '../../../utils/labels';
+import { STATION_APPEARANCES } from '../../../utils/labels';
 
-const NOT_LOADED_TEXT = 'Queue not loaded';
-
-/** Returns ListRow's `value` and `spokenValue`. */
-function buildValueProps({ queue, isLoaded, isLoading }) {
-  if (isLoading) return { value: <SkeletonBlock width={88} height={26} />, spokenValue: 'Loading' };
-  if (!isLoaded)
-    return { value: <Caption>{NOT_LOADED_TEXT}</Caption>, spokenValue: NOT_LOADED_TEXT };
-  if (!queue) return { value: <QueueBadge />, spokenValue: NO_QUEUE_REPORT_TEXT };
-
-  return {
-    value: (
-      <>
-        <QueueBadge level={queue.level} />
-        <Caption>{formatQueueWait(queue)}</Caption>
-      </>
-    ),
-    spokenValue: joinCaption(QUEUE_LEVEL_TITLES[queue.level], formatQueueWait(queue)),
-  };
-}
-
-export function StationQueueCard({
-  station,
-  queue,
-  isLoaded,
-  isLoading,
-  hasPendingReport,
-  position,
-  now,
-}) {
+export function StationQueueCard({ station, queue, queuesQuery, hasPendingReport, position, now }) {
   const navigation = useNavigation();
 
   return (
@@ -55,7 +26,13 @@ export function StationQueueCard({
           position && formatDistance(calculateDistanceMeters(position, station)),
           queue && formatReportAge(queue.observedAt, now),
         )}
-        {...buildValueProps({ queue, isLoaded, isLoading })}
+        value={
+          <>
+            <QueueStatus queue={queue} queuesQuery={queuesQuery} />
+            {queue && <Caption>{formatQueueWait(queue)}</Caption>}
+          </>
+        }
+        spokenValue={describeQueueStatus(queue, queuesQuery)}
         onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}
       />
       {hasPendingReport && (

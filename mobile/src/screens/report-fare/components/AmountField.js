@@ -1,13 +1,18 @@
 import { MAX_FARE_PESEWAS, MIN_FARE_PESEWAS } from '@trofare/common/limits.js';
 import { formatAmount, formatFare, parseFareAmount, toCedis } from '@trofare/common/money.js';
 import { useController } from 'react-hook-form';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { createStylesHook, radius, spacing, typography, useTheme } from '../../../styles/theme';
 import { listSuggestedAmounts } from '../suggested-amounts';
+
+const PLACEHOLDER = 'Amount';
+const MAX_FONT_SCALE = 1.2;
+// Fits "GHS" at twice its size.
+const CURRENCY_WIDTH = 80;
 
 const AMOUNT_ERROR_MESSAGES = {
   empty: 'Enter what you paid',
@@ -27,28 +32,39 @@ export function AmountField({ control, currentFare }) {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'amountText', rules: { validate: validateAmount } });
+  const textStyle = value === '' ? styles.placeholderText : typography.numberHero;
 
   return (
     <>
       <Field errorMessage={error?.message}>
-        <Row gap="sm" style={[styles.frame, error && styles.invalidFrame]}>
-          <Text aria-hidden variant="heading" color="textSecondary">
-            GHS
-          </Text>
+        <View style={[styles.frame, error && styles.invalidFrame]}>
+          {/* An invisible copy of the centred text keeps "GHS" just before it. */}
+          <Row aria-hidden gap="none" style={styles.underlay}>
+            <Text variant="bodyStrong" color="textSecondary" align="right" style={styles.currency}>
+              GHS
+            </Text>
+            <Text
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={[textStyle, styles.invisible]}
+            >
+              {value || PLACEHOLDER}
+            </Text>
+          </Row>
           <TextInput
             ref={ref}
             aria-label="Amount paid in GHS"
             value={value}
             onChangeText={onChange}
-            placeholder="Amount"
+            placeholder={PLACEHOLDER}
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.primary}
             inputMode="decimal"
             autoFocus={!currentFare}
-            maxFontSizeMultiplier={1.2}
-            style={[styles.input, value === '' && styles.emptyInput]}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[textStyle, styles.input]}
           />
-        </Row>
+        </View>
       </Field>
       {currentFare ? (
         <Row role="radiogroup" gap="sm" isWrapped>
@@ -69,24 +85,28 @@ export function AmountField({ control, currentFare }) {
 
 const useStyles = createStylesHook((colors) => ({
   frame: {
-    paddingHorizontal: spacing.lg,
+    justifyContent: 'center',
+    overflow: 'hidden',
     borderWidth: 2,
     borderColor: colors.primary,
     borderRadius: radius.control,
   },
   invalidFrame: { borderColor: colors.danger },
+  underlay: {
+    position: 'absolute',
+    left: -CURRENCY_WIDTH / 2,
+    right: 0,
+    alignItems: 'baseline',
+    justifyContent: 'center',
+  },
+  currency: { width: CURRENCY_WIDTH, flexShrink: 0, paddingRight: spacing.sm },
+  invisible: { opacity: 0 },
   input: {
-    ...typography.numberHero,
-    flex: 1,
-    minWidth: 0,
     minHeight: 80,
-    paddingVertical: 0,
+    padding: 0,
+    paddingLeft: CURRENCY_WIDTH / 2,
+    textAlign: 'center',
     color: colors.text,
   },
-  emptyInput: {
-    ...typography.input,
-    fontSize: typography.heading.fontSize,
-    lineHeight: undefined,
-    letterSpacing: 0,
-  },
+  placeholderText: { ...typography.heading, fontFamily: typography.input.fontFamily },
 }));

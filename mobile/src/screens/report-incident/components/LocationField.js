@@ -1,4 +1,3 @@
-import { joinCaption } from '@trofare/common/format.js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '../../../components/Button';
@@ -8,7 +7,7 @@ import { PickerField } from '../../../components/PickerField';
 import { StationPicker } from '../../../components/StationPicker';
 import { Caption } from '../../../components/Text';
 import { useStations } from '../../../hooks/useStations';
-import { describeIncidentLocation } from '../../../utils/descriptions';
+import { describeIncidentLocation, lowerInitial } from '../../../utils/descriptions';
 
 function PositionButton(props) {
   return (
@@ -46,7 +45,7 @@ export function LocationField({ control, position, isLocating, permission }) {
 
   function describeLocation() {
     if (stationId) return describeIncidentLocation({ stationId }, stations);
-    return position && joinCaption('My location', describeIncidentLocation(position, stations));
+    return position && `My location, ${lowerInitial(describeIncidentLocation(position, stations))}`;
   }
 
   return (

@@ -7,14 +7,16 @@ import { EmptyState } from '../../../components/EmptyState';
 import { FareAmount } from '../../../components/FareAmount';
 import { Column, Row } from '../../../components/Layout';
 import { Caption, Text } from '../../../components/Text';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { describeFareSample, findFareCaveat } from '../../../utils/descriptions';
 import { NO_FARE_TEXT, VEHICLE_APPEARANCES } from '../../../utils/labels';
 import { FareTrendChart } from './FareTrendChart';
 
 function FareRange({ route: { minFare, maxFare } }) {
+  const isLargeText = useLargeText();
   const bounds = [...new Set([minFare, maxFare])];
   return (
-    <Column accessible>
+    <Column accessible align={isLargeText ? 'flex-start' : 'flex-end'}>
       <Caption variant="captionStrong">Range</Caption>
       <Text variant="bodyStrong">{bounds.map(formatAmount).join(' – ')}</Text>
     </Column>

@@ -8,9 +8,8 @@ import { ListRow } from '../../../components/ListRow';
 import { Caption } from '../../../components/Text';
 import { createStylesHook, radius, sizes, spacing } from '../../../styles/theme';
 import { formatPastTime } from '../../../utils/dates';
-import { LEVEL_APPEARANCES, VEHICLE_APPEARANCES } from '../../../utils/labels';
-
-const UNCOUNTED_TEXT = 'Not counted yet';
+import { insertWordBreaks } from '../../../utils/display-names';
+import { LEVEL_APPEARANCES, UNCOUNTED_FARE_TEXT, VEHICLE_APPEARANCES } from '../../../utils/labels';
 
 export function FareReportRow({ report, now, onOpenMenu }) {
   const styles = useStyles();
@@ -20,18 +19,18 @@ export function FareReportRow({ report, now, onOpenMenu }) {
     <>
       <ListRow
         leading={<Avatar displayName={author.displayName} />}
-        title={author.displayName}
+        title={insertWordBreaks(author.displayName)}
         subtitle={joinCaption(
           LEVEL_APPEARANCES[author.level].label,
           VEHICLE_APPEARANCES[vehicle].label,
           formatPastTime(observedAt, now),
         )}
-        spokenValue={joinCaption(formatFare(amount), !isCounted && UNCOUNTED_TEXT)}
+        spokenValue={joinCaption(formatFare(amount), !isCounted && UNCOUNTED_FARE_TEXT)}
         onPress={onOpenMenu}
         value={
           <>
             <FareAmount amount={amount} variant="numberSmall" isStale={!isCounted} />
-            {!isCounted && <Caption>{UNCOUNTED_TEXT}</Caption>}
+            {!isCounted && <Caption>{UNCOUNTED_FARE_TEXT}</Caption>}
           </>
         }
       />

@@ -1,11 +1,12 @@
 import { formatCount, joinCaption } from '@trofare/common/format.js';
 import { formatAmount, formatFare } from '@trofare/common/money.js';
-import { DAY_MS, getDayStart, toEpochMs } from '@trofare/common/time.js';
+import { toEpochMs } from '@trofare/common/time.js';
 import { useState } from 'react';
 import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 import { Column, Row } from '../../../components/Layout';
 import { Caption } from '../../../components/Text';
 import { useTheme } from '../../../styles/theme';
+import { countCalendarDays } from '../../../utils/dates';
 
 const CHART_HEIGHT = 60;
 const MARKER_RADIUS = 5;
@@ -14,7 +15,7 @@ const LOWEST_FARE_Y = 42;
 const MIN_SCALE_FRACTION = 0.15;
 
 function formatDayAge(date, now) {
-  const dayCount = (getDayStart(now) - toEpochMs(date)) / DAY_MS;
+  const dayCount = countCalendarDays(date, now);
   return dayCount <= 0 ? 'Today' : `${formatCount(dayCount, 'day')} ago`;
 }
 
@@ -53,7 +54,7 @@ export function FareTrendChart({ fareTrend, now }) {
       gap="xs"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <Svg width={width} height={CHART_HEIGHT}>
+      <Svg width="100%" height={CHART_HEIGHT}>
         <Polygon
           points={`0,${CHART_HEIGHT} ${linePoints} ${lastPoint.x},${CHART_HEIGHT}`}
           fill={colors.tones.primary.tint}

@@ -3,13 +3,18 @@ import { isIncidentOnRoute } from '@trofare/common/incidents.js';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
-import { Column, Row } from '../../../components/Layout';
-import { Caption, Text } from '../../../components/Text';
+import { JoinedCaption } from '../../../components/JoinedCaption';
+import { Column, Row, ValueRow } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
 import { useIncidentConfirmation } from '../../../hooks/useIncidentConfirmation';
 import { useIncidents } from '../../../hooks/useIncidents';
 import { useStations } from '../../../hooks/useStations';
 import { createStylesHook, spacing } from '../../../styles/theme';
-import { describeIncidentLocation } from '../../../utils/descriptions';
+import {
+  describeConfirmations,
+  describeIncidentLocation,
+  lowerInitial,
+} from '../../../utils/descriptions';
 import { INCIDENT_APPEARANCES } from '../../../utils/labels';
 
 export function RouteIncidents({ route, now }) {
@@ -20,29 +25,31 @@ export function RouteIncidents({ route, now }) {
 
   function renderIncident(incident) {
     const { icon, tone, label } = INCIDENT_APPEARANCES[incident.type];
-    const locationText = describeIncidentLocation(incident, stations).replace(/^./, (initial) =>
-      initial.toLowerCase(),
-    );
+    const locationText = lowerInitial(describeIncidentLocation(incident, stations));
     const caption = joinCaption(
       formatReportAge(incident.observedAt, now),
-      incident.confirmCount > 0 && `${incident.confirmCount} confirmed`,
+      describeConfirmations(incident),
+    );
+    const title = `${label} ${locationText}`;
+    const confirmButton = getUserRelation(incident) === null && (
+      <Button
+        label="Still there"
+        aria-label={`Still there: ${title}`}
+        variant="text"
+        onPress={() => submitConfirmation(incident)}
+      />
     );
 
     return (
       <Card key={incident.id} style={styles.card}>
         <Row>
           <IconCircle name={icon} tone={tone} />
-          <Column accessible isFlexible>
-            <Text variant="bodyStrong">{`${label} ${locationText}`}</Text>
-            <Caption>{caption}</Caption>
-          </Column>
-          {getUserRelation(incident) === null && (
-            <Button
-              label="Still there"
-              variant="text"
-              onPress={() => submitConfirmation(incident)}
-            />
-          )}
+          <ValueRow isFlexible value={confirmButton}>
+            <Column accessible>
+              <Text variant="bodyStrong">{title}</Text>
+              <JoinedCaption text={caption} />
+            </Column>
+          </ValueRow>
         </Row>
       </Card>
     );

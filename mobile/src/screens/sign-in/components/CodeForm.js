@@ -22,7 +22,7 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }) {
     defaultValues: { code: '' },
   });
 
-  async function signIn({ code }) {
+  async function submitCode({ code }) {
     try {
       await session.startSession(await verifySignInCode(http, { email, code }));
       onSignedIn();
@@ -34,7 +34,7 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }) {
   }
 
   function submitForm() {
-    return handleSubmit(signIn)();
+    return handleSubmit(submitCode)();
   }
 
   return (

@@ -30,7 +30,7 @@ export function EmailForm({ defaultEmail, onCodeSent }) {
         name="email"
         label="Email address"
         icon="email-outline"
-        placeholder="name@example.com"
+        placeholder="you@mail.com"
         validate={validateEmail}
         inputMode="email"
         autoComplete="email"

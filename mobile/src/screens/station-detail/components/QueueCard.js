@@ -3,6 +3,7 @@ import { POINTS_BY_KIND } from '@trofare/common/points.js';
 import { formatQueueWait, QUEUE_LEVEL_TITLES } from '@trofare/common/queues.js';
 import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
+import { JoinedCaption } from '../../../components/JoinedCaption';
 import { Column, Row } from '../../../components/Layout';
 import { QueueBars } from '../../../components/QueueBars';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
@@ -16,12 +17,12 @@ function CurrentQueue({ queue, now }) {
       <QueueBars level={queue.level} height={32} />
       <Column isFlexible>
         <Text variant="title">{QUEUE_LEVEL_TITLES[queue.level]}</Text>
-        <Caption>
-          {joinCaption(
+        <JoinedCaption
+          text={joinCaption(
             formatQueueWait(queue),
             `reported ${formatReportAge(queue.observedAt, now)}`,
           )}
-        </Caption>
+        />
       </Column>
     </Row>
   );

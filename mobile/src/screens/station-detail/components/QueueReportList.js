@@ -14,6 +14,7 @@ import { useDialog } from '../../../hooks/useDialog';
 import { useItemActions } from '../../../hooks/useItemActions';
 import { useOutboxEntries } from '../../../hooks/useOutboxEntries';
 import { formatPastTime } from '../../../utils/dates';
+import { insertWordBreaks } from '../../../utils/display-names';
 import { LEVEL_APPEARANCES, QUEUE_LEVEL_TONES } from '../../../utils/labels';
 
 const COLLAPSED_REPORT_COUNT = 2;
@@ -32,7 +33,10 @@ function QueueReportRow({ report, actions, now }) {
         </IconCircle>
       }
       title={joinCaption(QUEUE_LEVEL_LABELS[level], waitMin !== null && `${waitMin} min`)}
-      subtitle={joinCaption(author.displayName, LEVEL_APPEARANCES[author.level].label)}
+      subtitle={joinCaption(
+        insertWordBreaks(author.displayName),
+        LEVEL_APPEARANCES[author.level].label,
+      )}
       value={<Caption>{timeText}</Caption>}
       spokenValue={timeText}
       trailing={actions.length > 0 && <Icon name="dots-horizontal" />}

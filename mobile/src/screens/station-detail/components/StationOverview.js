@@ -6,11 +6,11 @@ import { useMemo } from 'react';
 import { Button } from '../../../components/Button';
 import { ConnectionNotice } from '../../../components/ConnectionNotice';
 import { EmptyState } from '../../../components/EmptyState';
-import { Column } from '../../../components/Layout';
 import { ListScreen } from '../../../components/ListScreen';
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { RouteCard } from '../../../components/RouteCard';
-import { SectionHeader } from '../../../components/SectionHeader';
+import { SectionRow } from '../../../components/SectionRow';
+import { Skeleton } from '../../../components/Skeleton';
 import { SuggestRouteButton } from '../../../components/SuggestRouteButton';
 import { usePosition } from '../../../hooks/usePosition';
 import { useRoutes } from '../../../hooks/useRoutes';
@@ -45,7 +45,7 @@ export function StationOverview({ station, queue, detailQuery, now }) {
   const detail = detailQuery.data;
 
   function openReportSheet() {
-    runSignedIn('report this queue', () =>
+    runSignedIn(`report the queue at ${station.name}`, () =>
       navigation.navigate('ReportQueue', { stationId: station.id }),
     );
   }
@@ -63,10 +63,9 @@ export function StationOverview({ station, queue, detailQuery, now }) {
       onBack={navigation.goBack}
       items={routeRows}
       renderItem={({ item: route, sectionTitle }) => (
-        <Column gap="md">
-          {sectionTitle ? <SectionHeader title={sectionTitle} /> : null}
+        <SectionRow sectionTitle={sectionTitle}>
           <RouteCard route={route} now={now} />
-        </Column>
+        </SectionRow>
       )}
       getItemRoom={({ id }) => getRouteRoom(id)}
       listFooter={
@@ -80,7 +79,10 @@ export function StationOverview({ station, queue, detailQuery, now }) {
       {detail ? (
         <ConnectionNotice query={detailQuery} />
       ) : (
-        <QueryPlaceholder query={detailQuery} skeleton={<QueueCardSkeleton />} />
+        <QueryPlaceholder
+          query={detailQuery}
+          skeleton={queue ? <Skeleton count={1} /> : <QueueCardSkeleton />}
+        />
       )}
       <QueueReportList stationId={station.id} detailQuery={detailQuery} now={now} />
       {hasTrains && <StationRailLines stationId={station.id} now={now} />}

@@ -29,7 +29,7 @@ export function SuggestedTerminalField({ form, name, label, validate = () => tru
           name={`${name}.stationName`}
           label={label}
           icon="map-marker-plus-outline"
-          placeholder="Name of the station"
+          placeholder="Station name"
           autoCapitalize="words"
           autoCorrect={false}
           maxLength={MAX_NAME_LENGTH}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Badge } from '../../../components/Badge';
 import { ExpandableListCard } from '../../../components/ExpandableListCard';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
@@ -6,7 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { Caption, Text } from '../../../components/Text';
 import { createStylesHook, spacing } from '../../../styles/theme';
 import { formatDate } from '../../../utils/dates';
-import { UnconfirmedBadge } from './TrainBadges';
+import { UNCONFIRMED_BADGE } from '../../../utils/labels';
 import { TrainRow } from './TrainRow';
 
 const COLLAPSED_UPCOMING_COUNT = 3;
@@ -26,7 +27,7 @@ export function LineSchedule({ railLine, trains, now, onFlagDelay }) {
           <Text role="heading" variant="section">
             {name}
           </Text>
-          {!isConfirmed && <UnconfirmedBadge />}
+          {!isConfirmed && <Badge {...UNCONFIRMED_BADGE} />}
         </Row>
       </Row>
       {trains.length > 0 ? (

@@ -1,10 +1,11 @@
 import { joinCaption } from '@trofare/common/format.js';
+import { Badge } from '../../../components/Badge';
 import { Column, Row, ValueRow } from '../../../components/Layout';
 import { Caption, Text } from '../../../components/Text';
 import { formatDepartureTime } from '../../../utils/departure-text';
 import { joinSpokenLabel } from '../../../utils/descriptions';
+import { DELAYED_BADGE, UNCONFIRMED_BADGE } from '../../../utils/labels';
 import { Countdown, describeCountdown } from './Countdown';
-import { DelayedBadge, UnconfirmedBadge } from './TrainBadges';
 
 /** Drawn on the header. */
 export function NextTrain({ train, now }) {
@@ -38,8 +39,8 @@ export function NextTrain({ train, now }) {
       </ValueRow>
       {(isDelayed || !isConfirmed) && (
         <Row gap="sm" isWrapped>
-          {isDelayed && <DelayedBadge />}
-          {!isConfirmed && <UnconfirmedBadge />}
+          {isDelayed && <Badge {...DELAYED_BADGE} />}
+          {!isConfirmed && <Badge {...UNCONFIRMED_BADGE} />}
         </Row>
       )}
     </Column>

@@ -4,10 +4,11 @@ import { Row, ValueRow } from '../../../components/Layout';
 import { Caption, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../styles/theme';
-import { formatDepartureDay, formatDepartureTime } from '../../../utils/departure-text';
+import { formatUpcomingDay } from '../../../utils/dates';
+import { formatDepartureTime } from '../../../utils/departure-text';
 import { joinSpokenLabel } from '../../../utils/descriptions';
+import { DELAYED_BADGE } from '../../../utils/labels';
 import { Countdown, describeCountdown } from './Countdown';
-import { DelayedBadge } from './TrainBadges';
 
 const FLAG_TEXT = 'Report delay';
 
@@ -16,7 +17,7 @@ export function TrainRow({ train, now, onFlagDelay }) {
   const { departure, departsAt, fromName, toName, isDeparted, isDelayed, canFlagDelay } = train;
   const Container = canFlagDelay ? Touchable : View;
   const color = isDeparted ? 'textSecondary' : 'text';
-  const dayText = formatDepartureDay(departsAt, now);
+  const dayText = formatUpcomingDay(departsAt, now);
   // A delayed train may still be at the platform after its time.
   const departedText = isDelayed ? 'Was due' : 'Departed';
   const spokenLabel = joinSpokenLabel(
@@ -50,7 +51,7 @@ export function TrainRow({ train, now, onFlagDelay }) {
           <Text variant="bodyStrong" color={color}>
             {toName}
           </Text>
-          {isDelayed && <DelayedBadge />}
+          {isDelayed && <Badge {...DELAYED_BADGE} />}
           {dayText ? <Badge tone="primary" label={dayText} /> : null}
         </Row>
         <Caption>{`from ${fromName}`}</Caption>
