@@ -1,7 +1,24 @@
+import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { PostListScreen } from '../../components/PostListScreen';
+import { Screen } from '../../components/Screen';
+import { SignInPrompt } from '../../components/SignInPrompt';
+import { selectUserId } from '../../store/session.slice';
 
 export function MyPostsScreen({ navigation }) {
+  const isGuest = useSelector(selectUserId) === null;
+  if (isGuest) {
+    return (
+      <Screen title="My posts" onBack={navigation.goBack}>
+        <SignInPrompt
+          icon="image-multiple"
+          purpose="see your posts"
+          message="They are safe with your account."
+        />
+      </Screen>
+    );
+  }
+
   return (
     <PostListScreen
       listName="own"

@@ -5,12 +5,12 @@ import { Field } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
-import { RoutePicker } from '../../../components/RoutePicker';
 import { StationPicker } from '../../../components/StationPicker';
 import { Text } from '../../../components/Text';
 import { TAG_ICONS, usePostTags } from '../../../hooks/usePostTags';
 import { useStations } from '../../../hooks/useStations';
 import { createStylesHook, radius, spacing } from '../../../styles/theme';
+import { RoutePicker } from './RoutePicker';
 
 const NO_TAG_IDS = { stationId: null, routeId: null };
 const TAG_KIND_LABELS = { station: 'Station', route: 'Route' };

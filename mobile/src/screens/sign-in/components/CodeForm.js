@@ -43,7 +43,10 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }) {
         <Text>{`Enter the ${SIGN_IN_CODE_LENGTH}-digit code we sent to`}</Text>
         <Text variant="label">{email}</Text>
       </Column>
-      <CodeField control={control} onSubmitEditing={submitForm} />
+      <CodeField
+        control={control}
+        onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
+      />
       <Button label="Sign in" isLoading={formState.isSubmitting} onPress={submitForm} />
       <Row isSpread>
         <ResendButton email={email} onCodeSent={() => reset()} />

@@ -38,7 +38,7 @@ export function EmailForm({ defaultEmail, onCodeSent }) {
         autoCorrect={false}
         autoFocus
         enterKeyHint="send"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={codeRequest.isPending ? undefined : submitForm}
       />
       <Button label="Send code" isLoading={codeRequest.isPending} onPress={submitForm} />
     </Card>

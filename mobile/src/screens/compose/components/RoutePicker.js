@@ -1,8 +1,8 @@
-import { useRouteSearch } from '../hooks/useRouteSearch';
-import { ListCard } from './Card';
-import { EmptyState } from './EmptyState';
-import { ListRow } from './ListRow';
-import { PickerModal } from './PickerModal';
+import { ListCard } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListRow } from '../../../components/ListRow';
+import { PickerModal } from '../../../components/PickerModal';
+import { useRouteSearch } from '../../../hooks/useRouteSearch';
 
 /** A full-screen route search. Render it only while it is open. It closes after `onSelect(route)`. */
 export function RoutePicker({ title, onSelect, onClose }) {
