@@ -1,10 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { parse } from 'yaml';
 import { createOpenApiValidator } from '../../../dev/openapi-validator.js';
 
-export const OPENAPI_DOCUMENT = parse(
-  readFileSync(new URL('../../../docs/openapi.yaml', import.meta.url), 'utf8'),
-);
+/** docs/openapi.yaml, from jest.config.js. */
+export const { OPENAPI_DOCUMENT } = globalThis;
 
 export const validateReply = createOpenApiValidator(OPENAPI_DOCUMENT);
 
