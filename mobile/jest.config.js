@@ -1,3 +1,9 @@
+const { readFileSync } = require('node:fs');
+const { parse } = require('yaml');
+
+// Parsed once here, instead of in each test file.
+const OPENAPI_DOCUMENT = parse(readFileSync(require.resolve('../docs/openapi.yaml'), 'utf8'));
+
 // These packages ship code that Node cannot run without Babel.
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
@@ -9,7 +15,6 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'react-redux',
   'standard-navigation',
-  'yaml',
 ];
 
 function createAppProject(platform, testMatch) {
@@ -17,6 +22,7 @@ function createAppProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    globals: { OPENAPI_DOCUMENT },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { joinCaption } from '@trofare/common/format.js';
 import { useSelector } from 'react-redux';
-import { useNow } from '../hooks/useNow';
+import { useDeviceTime } from '../hooks/useDeviceTime';
 import { useRefresh } from '../hooks/useRefresh';
 import { selectIsOnline } from '../store/connection.slice';
 import { selectUserEntries } from '../store/outbox.slice';
@@ -14,7 +14,7 @@ export function ConnectionNotice({ query }) {
   const isOnline = useSelector(selectIsOnline);
   const entries = useSelector(selectUserEntries);
   const { refreshScreen } = useRefresh();
-  const lastUpdateText = describeLastUpdate(query, useNow());
+  const lastUpdateText = describeLastUpdate(query, useDeviceTime());
   const failedCount = entries.filter(({ status }) => status === 'failed').length;
   const pendingCount = entries.length - failedCount;
   const openOutbox = () => navigation.navigate('Outbox');

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useNow } from '../hooks/useNow';
+import { useDeviceTime } from '../hooks/useDeviceTime';
 import { selectIsLive, selectIsOnline } from '../store/connection.slice';
 import { createStylesHook, radius } from '../styles/theme';
 import { describeLastUpdate } from '../utils/descriptions';
@@ -12,7 +12,7 @@ export function LiveStatus({ query }) {
   const styles = useStyles();
   const isOnline = useSelector(selectIsOnline);
   const isLive = useSelector(selectIsLive);
-  const now = useNow();
+  const now = useDeviceTime();
 
   // ConnectionNotice gives the time in these two cases.
   if (!isOnline || query.isError) return null;

@@ -4,7 +4,7 @@ import { QUEUE_LEVEL_TITLES } from '@trofare/common/queues.js';
 import { useSelector } from 'react-redux';
 import { useDialog } from '../hooks/useDialog';
 import { useItemTargetName } from '../hooks/useItemTargetName';
-import { useNow } from '../hooks/useNow';
+import { useDeviceTime } from '../hooks/useDeviceTime';
 import { useServices } from '../hooks/useServices';
 import { selectIsOnline } from '../store/connection.slice';
 import { formatPastTime } from '../utils/dates';
@@ -41,7 +41,7 @@ function StatusBadge({ entry }) {
 export function OutboxEntryCard({ entry }) {
   const { outbox } = useServices();
   const { showConfirmation } = useDialog();
-  const now = useNow();
+  const now = useDeviceTime();
   const targetName = useItemTargetName(entry.kind, entry.body);
   const { icon, tone, label } = HEADING_BUILDERS[entry.kind](entry.body);
   const text = entry.body.text ?? entry.body.note;

@@ -1,30 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { SECOND_MS } from '@trofare/common/time.js';
-import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectIsForeground } from '../store/connection.slice';
+import { selectClockOffsetMs } from '../store/connection.slice';
+import { useDeviceTime } from './useDeviceTime';
 
-/**
- * Returns the device's time while the screen is visible. It updates at each multiple of `intervalMs`,
- * so all countdowns change together, and a rule that changes on the minute is applied on the minute.
- */
-export function useNow(intervalMs = 15 * SECOND_MS) {
-  const [now, setNow] = useState(() => Date.now());
-  const isForeground = useSelector(selectIsForeground);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isForeground) return undefined;
-
-      let timer;
-      function updateNow() {
-        const currentTime = Date.now();
-        setNow(currentTime);
-        timer = setTimeout(updateNow, intervalMs - (currentTime % intervalMs));
-      }
-      updateNow();
-      return () => clearTimeout(timer);
-    }, [intervalMs, isForeground]),
-  );
-  return now;
+/** Returns the time on the server's clock, so that reports age correctly on a phone set wrong. */
+export function useNow() {
+  return useDeviceTime() + useSelector(selectClockOffsetMs);
 }

@@ -7,6 +7,7 @@ import { patchCachedPosts } from '../services/post-cache';
 import { selectUserId } from '../store/session.slice';
 import { useDialog } from './useDialog';
 import { useItemActions } from './useItemActions';
+import { useNow } from './useNow';
 import { useOnlineMutation } from './useOnlineMutation';
 import { useServices } from './useServices';
 import { useSignInGuard } from './useSignInGuard';
@@ -16,6 +17,7 @@ import { useToast } from './useToast';
 export function usePostMenu() {
   const services = useServices();
   const navigation = useNavigation();
+  const now = useNow();
   const userId = useSelector(selectUserId);
   const { showMenu, showConfirmation } = useDialog();
   const { showToast } = useToast();
@@ -53,7 +55,7 @@ export function usePostMenu() {
     if (!post.isOwn) {
       return [createFlagAction(post), createBlockAction(post), ...listAdminActions(post)];
     }
-    if (!isPostEditable(post, Date.now())) return [createDeleteAction(post)];
+    if (!isPostEditable(post, now)) return [createDeleteAction(post)];
 
     const openEditor = () => navigation.navigate('Compose', { post });
     return [{ icon: 'pencil', label: 'Edit post', onPress: openEditor }, createDeleteAction(post)];

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 export const connectionSlice = createSlice({
   name: 'connection',
   // `isOnline` means that the API answers. `isLive` means that the socket is connected.
-  initialState: { isOnline: true, isLive: false, isForeground: true },
+  initialState: { isOnline: true, isLive: false, isForeground: true, clockOffsetMs: 0 },
   reducers: {
     updateConnection(state, { payload: changes }) {
       Object.assign(state, changes);
@@ -11,6 +11,7 @@ export const connectionSlice = createSlice({
   },
   selectors: {
     selectIsOnline: (state) => state.isOnline,
+    selectClockOffsetMs: (state) => state.clockOffsetMs,
     selectIsLive: (state) => state.isLive,
     selectIsForeground: (state) => state.isForeground,
     selectCanUseNetwork: (state) => state.isOnline && state.isForeground,
@@ -18,5 +19,10 @@ export const connectionSlice = createSlice({
 });
 
 export const { updateConnection } = connectionSlice.actions;
-export const { selectIsOnline, selectIsLive, selectIsForeground, selectCanUseNetwork } =
-  connectionSlice.selectors;
+export const {
+  selectIsOnline,
+  selectIsLive,
+  selectIsForeground,
+  selectCanUseNetwork,
+  selectClockOffsetMs,
+} = connectionSlice.selectors;

@@ -1,6 +1,4 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { readFileSync } from 'node:fs';
-import { parse } from 'yaml';
 import { createFakeApi } from '../../../dev/fake-api';
 import { createFakeDevice } from '../../../dev/mobile/fakes/device';
 import { createOpenApiValidator } from '../../../dev/openapi-validator';
@@ -18,9 +16,7 @@ const SETTLE_ROUND_COUNT = 4;
 const FRAME_MS = 16;
 const CACHE_WRITE_DELAY_MS = 1000;
 
-const validateReply = createOpenApiValidator(
-  parse(readFileSync(require.resolve('../../../docs/openapi.yaml'), 'utf8')),
-);
+const validateReply = createOpenApiValidator(globalThis.OPENAPI_DOCUMENT);
 
 /** The current test's in-memory server and phone. */
 export let api;

@@ -7,7 +7,7 @@ import { Row } from '../../components/Layout';
 import { LiveStatus } from '../../components/LiveStatus';
 import { Screen } from '../../components/Screen';
 import { Caption } from '../../components/Text';
-import { useNow } from '../../hooks/useNow';
+import { useDeviceTime } from '../../hooks/useDeviceTime';
 import { usePosition } from '../../hooks/usePosition';
 import { useRooms } from '../../hooks/useRooms';
 import { useStations } from '../../hooks/useStations';
@@ -19,7 +19,7 @@ import { buildLineSchedules, findNextTrain } from './line-schedules';
 
 export function TrainsScreen({ navigation }) {
   // Rows change only on the minute. Each Countdown has its own faster clock.
-  const now = useNow(MINUTE_MS);
+  const now = useDeviceTime(MINUTE_MS);
   const { position } = usePosition();
   const { stationsById } = useStations();
   const { timetableQuery, railLines, departures } = useTimetable();

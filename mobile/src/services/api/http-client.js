@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@trofare/common/time.js';
+import { MINUTE_MS, SECOND_MS } from '@trofare/common/time.js';
 import axios, { isCancel } from 'axios';
 import { selectIsOnline, updateConnection } from '../../store/connection.slice';
 import { selectToken } from '../../store/session.slice';
@@ -6,7 +6,13 @@ import { RequestError, toRequestError } from './request-error';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
-/** Creates the axios client. It rejects only with RequestError, and keeps `isOnline` current. */
+/** Returns the server's time minus the device's. A difference that latency can explain is 0. */
+function calculateClockOffsetMs(dateHeader) {
+  const offsetMs = Date.parse(dateHeader) - Date.now();
+  return Math.abs(offsetMs) > MINUTE_MS ? offsetMs : 0;
+}
+
+/** Creates the axios client. It rejects only with RequestError, and updates the connection slice. */
 export function createHttpClient({ apiUrl, httpAdapter, store, session }) {
   const http = axios.create({
     baseURL: apiUrl,
@@ -28,8 +34,12 @@ export function createHttpClient({ apiUrl, httpAdapter, store, session }) {
   function handleResponse(response) {
     // With an empty data bundle, a carrier can answer 200 with its own top-up page.
     const isCaptivePortal = response.status !== 204 && typeof response.data !== 'object';
-    store.dispatch(updateConnection({ isOnline: !isCaptivePortal }));
-    if (isCaptivePortal) throw new RequestError({ code: 'offline' });
+    if (isCaptivePortal) {
+      store.dispatch(updateConnection({ isOnline: false }));
+      throw new RequestError({ code: 'offline' });
+    }
+    const clockOffsetMs = calculateClockOffsetMs(response.headers.date);
+    store.dispatch(updateConnection({ isOnline: true, clockOffsetMs }));
     return response;
   }
 

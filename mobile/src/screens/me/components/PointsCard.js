@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { Caption, Text } from '../../../components/Text';
-import { useNow } from '../../../hooks/useNow';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
 import { createStylesHook, radius } from '../../../styles/theme';
 import { joinSpokenLabel } from '../../../utils/descriptions';
 import { LEVEL_APPEARANCES } from '../../../utils/labels';
@@ -27,7 +27,7 @@ export function PointsCardSkeleton() {
 /** `updatedAt` is when `user` was fetched. Weekly points that were cached last week show as 0. */
 export function PointsCard({ user, updatedAt }) {
   const styles = useStyles();
-  const weeklyPoints = updatedAt < getWeekStart(useNow()) ? 0 : user.weeklyPoints;
+  const weeklyPoints = updatedAt < getWeekStart(useDeviceTime()) ? 0 : user.weeklyPoints;
   const weeklyText = weeklyPoints > 0 ? `+${weeklyPoints} this week` : '0 this week';
   const { nextLevel, remainingPoints, fraction } = calculateLevelProgress(user.points);
   const progressText = nextLevel

@@ -5,7 +5,7 @@ import { Column, Row } from '../../../components/Layout';
 import { Minibus } from '../../../components/Minibus';
 import { Caption, Text } from '../../../components/Text';
 import { useCachedCommute } from '../../../hooks/useCachedCommute';
-import { useNow } from '../../../hooks/useNow';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
 import { createStylesHook, radius, spacing } from '../../../styles/theme';
 import { formatUpcomingDay } from '../../../utils/dates';
 import { joinSpokenLabel } from '../../../utils/descriptions';
@@ -39,7 +39,7 @@ function AlertPreview({ alert: { title, body } }) {
 }
 
 export function NextAlertCard({ user }) {
-  const now = useNow();
+  const now = useDeviceTime();
   const { commute } = useCachedCommute();
   const { slot, dueAt } = findNextCommuteTime(user, now);
 

@@ -3,7 +3,7 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Caption } from '../../../components/Text';
-import { useNow } from '../../../hooks/useNow';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
 import { useOnlineMutation } from '../../../hooks/useOnlineMutation';
 import { useServices } from '../../../hooks/useServices';
 import { requestSignInCode } from '../../../services/api/auth.api';
@@ -12,7 +12,7 @@ const RESEND_DELAY_SECONDS = 30;
 
 export function ResendButton({ email, onCodeSent }) {
   const { http } = useServices();
-  const now = useNow(SECOND_MS);
+  const now = useDeviceTime(SECOND_MS);
   const [sentAt, setSentAt] = useState(now);
   const codeRequest = useOnlineMutation({
     mutationFn: () => requestSignInCode(http, email),

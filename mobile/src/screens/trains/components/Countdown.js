@@ -2,7 +2,7 @@ import { formatCountdown } from '@trofare/common/departures.js';
 import { formatCount } from '@trofare/common/format.js';
 import { MINUTE_MS, SECOND_MS } from '@trofare/common/time.js';
 import { Caption, Text } from '../../../components/Text';
-import { useNow } from '../../../hooks/useNow';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
 
 /** The countdown for a screen reader, which would be interrupted by a label that changes each second. */
 export function describeCountdown(departsAt, now) {
@@ -21,7 +21,7 @@ export function Countdown({
   color = 'text',
   unitColor = 'textSecondary',
 }) {
-  const { text, unit } = formatCountdown(departsAt - useNow(SECOND_MS));
+  const { text, unit } = formatCountdown(departsAt - useDeviceTime(SECOND_MS));
   return (
     <>
       <Text variant={variant} color={color}>
