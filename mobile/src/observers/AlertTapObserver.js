@@ -4,7 +4,7 @@ import { loadRecord, saveRecord } from '../services/stored-records';
 import { useAlertNavigation } from './useAlertNavigation';
 
 // Android repeats the launching tap when it restores the app from the recent apps list.
-const OPENED_ALERT_RECORD = { key: 'trofare.openedAlertId', version: 1 };
+const OPENED_ALERT_RECORD = { key: 'trofare.opened-alert', version: 1 };
 
 export function AlertTapObserver() {
   const { notifications, storage } = useServices().device;

@@ -13,7 +13,7 @@ import { syncPushRegistration } from './push-registration';
 import { loadQueryCache } from './query-persistence';
 import { loadRecord, saveRecord } from './stored-records';
 
-const REFRESH_TIME_RECORD = { key: 'trofare.alertRefreshTime', version: 1 };
+const REFRESH_TIME_RECORD = { key: 'trofare.alert-refresh-time', version: 1 };
 const REFRESH_LEAD_TIME_MS = HOUR_MS;
 const MAX_REFRESH_INTERVAL_MS = 12 * HOUR_MS;
 
