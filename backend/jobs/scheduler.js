@@ -12,17 +12,24 @@ const SCHEDULED_JOBS = [
   { schedule: '47 * * * *', runJob: deleteUnusedPhotos },
 ];
 
-/** Starts the periodic jobs and returns a function that stops them. */
+/** Starts the periodic jobs, and returns a function that stops them after their current runs. */
 export function startScheduledJobs(context) {
+  const runPromisesByJob = new Map();
+
+  function startRun(runJob) {
+    const runPromise = runJob(context).catch((error) =>
+      logError(context.logger, `job ${runJob.name} failed`, error),
+    );
+    runPromisesByJob.set(runJob, runPromise);
+    return runPromise;
+  }
+
   const tasks = SCHEDULED_JOBS.map(({ schedule, runJob }) =>
-    cron.schedule(
-      schedule,
-      () =>
-        runJob(context).catch((error) =>
-          logError(context.logger, `job ${runJob.name} failed`, error),
-        ),
-      { noOverlap: true },
-    ),
+    cron.schedule(schedule, () => startRun(runJob), { noOverlap: true }),
   );
-  return () => Promise.all(tasks.map((task) => task.destroy()));
+
+  return async function stopScheduledJobs() {
+    await Promise.all(tasks.map((task) => task.destroy()));
+    await Promise.all(runPromisesByJob.values());
+  };
 }

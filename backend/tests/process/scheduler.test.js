@@ -1,4 +1,5 @@
 import cron from 'node-cron';
+import { startScheduledJobs } from '../../jobs/scheduler.js';
 import {
   createSubscriber,
   drainJobs,
@@ -39,4 +40,26 @@ it('schedules the deletion of expired sign-in codes', async () => {
   await runScheduledJobs();
 
   expect(await testServer.context.models.SignInCode.count()).toBe(0);
+});
+
+it('finishes the running jobs before it stops', async () => {
+  const events = [];
+  const { context } = testServer;
+  let stopPromise;
+  const SignInCode = {
+    async destroy() {
+      stopPromise = stopScheduledJobs().then(() => events.push('stopped'));
+      await context.sequelize.authenticate();
+      events.push('finished');
+    },
+  };
+  const stopScheduledJobs = startScheduledJobs({
+    ...context,
+    models: { ...context.models, SignInCode },
+  });
+
+  await runScheduledJobs();
+  await stopPromise;
+
+  expect(events).toEqual(['finished', 'stopped']);
 });
