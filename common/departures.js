@@ -11,8 +11,8 @@ import {
   toEpochMs,
 } from './time.js';
 
-export const DEPARTED_ROW_TTL_MS = 5 * MINUTE_MS;
-export const DELAY_FLAG_LEAD_MS = HOUR_MS;
+const DEPARTED_ROW_TTL_MS = 5 * MINUTE_MS;
+const DELAY_FLAG_LEAD_MS = HOUR_MS;
 
 /** Starts at yesterday, whose last train is still listed just after midnight. */
 function listOccurrences(departure, now) {
