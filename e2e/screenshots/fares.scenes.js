@@ -26,7 +26,8 @@ test('fares without location', async ({ openApp }) => {
   await pressButton(page, 'From which station?');
   await captureScreen(page, 'station-picker');
 
-  await page.getByRole('searchbox').fill('Wa Central Market');
+  await page.getByRole('searchbox').fill('Zuarungu');
+  await getText(page, 'No station found').waitFor();
   await captureScreen(page, 'station-picker-empty');
 
   await pickStation(page, 'Tamale');

@@ -143,3 +143,14 @@ test('my posts empty', async ({ openApp, server }) => {
   await getText(page, 'You have not posted yet').waitFor();
   await captureScreen(page, 'my-posts-empty');
 });
+
+test('my posts after the session expires', async ({ openApp, commuterSession }) => {
+  const page = await openApp({ session: commuterSession });
+  await failRequests(page, '**/me/posts', { status: 401, code: 'unauthorized' });
+  await openMeRow(page, 'My posts');
+  await getText(page, 'Sign in to continue').waitFor();
+  await pressButton(page, 'Back');
+  await getText(page, 'Sign in to see your posts').waitFor();
+
+  await captureScreen(page, 'my-posts-guest');
+});

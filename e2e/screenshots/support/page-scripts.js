@@ -17,32 +17,37 @@ export function getRenderedColorScheme() {
 
 /** Approximates the system's 200% font size, with the limits that the app sets. */
 export function enlargeText() {
-  const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span')];
-  const measurements = elements.map((element) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+  function getScale(element, fontSize) {
     const { offsetWidth, offsetHeight, role } = element.parentElement;
-    return {
-      element,
-      isInCircle: offsetWidth === offsetHeight && !role,
-      fontFamily,
-      fontSize: parseFloat(fontSize),
-      lineHeight: parseFloat(lineHeight),
-    };
-  });
-
-  for (const { element, isInCircle, fontFamily, fontSize, lineHeight } of measurements) {
-    // The app turns scaling off for the text in a circle, such as an avatar's initial.
-    if (!fontFamily.includes('Inter') || isInCircle) continue;
-
+    const isInCircle = offsetWidth === offsetHeight && !role;
     // Only a tab of the bottom bar has an icon beside its label.
     const isTabBarLabel = element.closest('[role="tab"]')?.querySelector('[aria-hidden="true"]');
-    const scale = isTabBarLabel ? 1.25 : Math.min(2, Math.max(1.2, 36 / fontSize));
-    const keyframe = {
+
+    if (isInCircle) return 1;
+    if (isTabBarLabel) return 1.25;
+    const maxScale = element.closest('[role="slider"]') ? 1.5 : 2;
+    return Math.min(maxScale, Math.max(1.2, 36 / fontSize));
+  }
+
+  function createKeyframe(element) {
+    const style = getComputedStyle(element);
+    const fontSize = parseFloat(style.fontSize);
+    const lineHeight = parseFloat(style.lineHeight);
+    const scale = getScale(element, fontSize);
+    return {
       fontSize: `${fontSize * scale}px`,
       lineHeight: lineHeight ? `${lineHeight * scale}px` : 'normal',
     };
-    element.animate([keyframe], { id: 'large-text', fill: 'forwards' });
   }
+
+  const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span')].filter(
+    (element) => getComputedStyle(element).fontFamily.includes('Inter'),
+  );
+  // Every element is measured first, because nested text inherits its size.
+  const keyframes = elements.map(createKeyframe);
+  elements.forEach((element, index) => {
+    element.animate([keyframes[index]], { id: 'large-text', fill: 'forwards' });
+  });
 }
 
 export function restoreText() {

@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { radius, useTheme } from '../styles/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from '../styles/theme';
 import { Caption } from './Text';
 
-const DOT_SIZE = 2.5;
-const DOT_MARGIN = 4.25;
-const SEPARATOR_WIDTH = DOT_SIZE + 2 * DOT_MARGIN;
+const DOT_SIZE = 2;
+const DOT_MARGIN = 4.5;
 
 /**
  * A full-width Caption for the result of `joinCaption`, which wraps between its parts. A dot leads
@@ -12,15 +11,26 @@ const SEPARATOR_WIDTH = DOT_SIZE + 2 * DOT_MARGIN;
  */
 export function JoinedCaption({ text, color = 'textSecondary' }) {
   const backgroundColor = useTheme().colors[color];
+  const { fontScale } = useWindowDimensions();
   const parts = text.split(' · ');
   if (parts.length === 1) return <Caption color={color}>{text}</Caption>;
 
+  const size = DOT_SIZE * fontScale;
+  const marginHorizontal = DOT_MARGIN * fontScale;
+  const dotStyle = {
+    width: size,
+    height: size,
+    borderRadius: size,
+    marginHorizontal,
+    backgroundColor,
+  };
+
   return (
     <View style={styles.clip}>
-      <View style={styles.lines}>
+      <View style={[styles.lines, { marginLeft: -(size + 2 * marginHorizontal) }]}>
         {parts.map((part, index) => (
           <View key={index} style={styles.part}>
-            <View style={[styles.dot, { backgroundColor }]} />
+            <View style={dotStyle} />
             <Caption color={color}>{part}</Caption>
           </View>
         ))}
@@ -31,12 +41,6 @@ export function JoinedCaption({ text, color = 'textSecondary' }) {
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
-  lines: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SEPARATOR_WIDTH },
+  lines: { flexDirection: 'row', flexWrap: 'wrap' },
   part: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
-  dot: {
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    marginHorizontal: DOT_MARGIN,
-    borderRadius: radius.pill,
-  },
 });

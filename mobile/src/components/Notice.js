@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { radius, spacing, useTheme } from '../styles/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -9,27 +10,36 @@ import { Touchable } from './Touchable';
 /** A tinted strip. `action` is `{ label, onPress }`. */
 export function Notice({ tone = 'warning', icon, title, message, action, onDismiss }) {
   const backgroundColor = useTheme().colors.tones[tone].tint;
+  const isLargeText = useLargeText();
+  const actionButton = action && (
+    <Touchable
+      aria-label={action.label}
+      onPress={action.onPress}
+      style={isLargeText && styles.stackedAction}
+    >
+      <Text variant="captionStrong" tone={tone} align="center" style={styles.actionLabel}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
 
   return (
     <Row gap="sm" style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} size={20} tone={tone} />
-      <Column accessible isFlexible style={styles.text}>
-        <Text variant="captionStrong" tone={tone}>
-          {title}
-        </Text>
-        {message ? (
-          <Text variant="caption" tone={tone}>
-            {message}
+      <Column isFlexible>
+        <Column accessible style={styles.text}>
+          <Text variant="captionStrong" tone={tone}>
+            {title}
           </Text>
-        ) : null}
+          {message ? (
+            <Text variant="caption" tone={tone}>
+              {message}
+            </Text>
+          ) : null}
+        </Column>
+        {isLargeText && actionButton}
       </Column>
-      {action && (
-        <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text variant="captionStrong" tone={tone} align="right" style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isLargeText && actionButton}
       {onDismiss && (
         <IconButton
           icon="close"
@@ -45,7 +55,7 @@ export function Notice({ tone = 'warning', icon, title, message, action, onDismi
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.md, borderRadius: radius.control },
   text: { paddingVertical: spacing.md },
-  action: { maxWidth: '35%' },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -spacing.md },
   actionLabel: { textDecorationLine: 'underline' },
   dismiss: { marginHorizontal: -spacing.sm },
 });

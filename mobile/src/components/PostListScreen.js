@@ -91,7 +91,7 @@ export function PostListScreen({ listName, emptyState, ...frameProps }) {
         getItemType: ({ photoKey }) => (photoKey ? 'photo' : 'text'),
       }}
     >
-      <ConnectionNotice query={postsQuery} />
+      {postsQuery.data && <ConnectionNotice query={postsQuery} />}
       {entries.map((entry) => (
         <OutboxEntryCard key={entry.id} entry={entry} />
       ))}

@@ -5,6 +5,7 @@ import { blockPostAuthor } from '../services/api/post.api';
 import { refreshItemQueries } from '../services/item-refresh';
 import { patchCachedPosts } from '../services/post-cache';
 import { selectUserId } from '../store/session.slice';
+import { insertWordBreaks } from '../utils/display-names';
 import { useDialog } from './useDialog';
 import { useItemActions } from './useItemActions';
 import { useNow } from './useNow';
@@ -32,13 +33,16 @@ export function usePostMenu() {
         posts.filter(({ author }) => author.displayName !== displayName),
       );
       refreshItemQueries(services, 'post', post);
-      showToast({ title: `${displayName} is blocked`, message: 'You can unblock riders in Me.' });
+      showToast({
+        title: `${insertWordBreaks(displayName)} is blocked`,
+        message: 'You can unblock riders in Me.',
+      });
     },
   });
 
   function createBlockAction(post) {
     const confirmation = {
-      title: `Block ${post.author.displayName}?`,
+      title: `Block ${insertWordBreaks(post.author.displayName)}?`,
       message: 'You will no longer see their posts. They will not be told.',
       confirmLabel: 'Block',
       isDestructive: true,
@@ -62,7 +66,7 @@ export function usePostMenu() {
   }
 
   return function openPostMenu(post) {
-    const title = post.isOwn ? 'Your post' : `Post by ${post.author.displayName}`;
+    const title = post.isOwn ? 'Your post' : `Post by ${insertWordBreaks(post.author.displayName)}`;
     showMenu({ title, actions: listActions(post) });
   };
 }

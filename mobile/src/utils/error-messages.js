@@ -7,7 +7,7 @@ const REPORT_REMOVED_TEXT = ['That report is gone', 'It has been removed.'];
 
 /** `[title, message]` for each error code that a user can meet. */
 const TEXT_BY_CODE = {
-  offline: ['Needs connection', 'Check your signal or data bundle, then try again.'],
+  offline: ['Needs connection', 'Check your signal or data bundle.'],
   timeout: ['The network is too slow', 'Check your signal, then try again.'],
   canceled: ['Upload stopped', 'Your post has not been sent.'],
   unauthorized: ['Please sign in again', 'You were signed out on this phone.'],

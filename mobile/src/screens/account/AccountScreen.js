@@ -7,7 +7,7 @@ export function AccountScreen({ navigation }) {
   return (
     <Screen
       title="Privacy and account"
-      subtitle="Other riders know you only by your nickname."
+      subtitle="Other riders know you only by your nickname"
       onBack={navigation.goBack}
     >
       <PolicyLinks>

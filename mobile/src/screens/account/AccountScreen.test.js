@@ -89,7 +89,7 @@ describe('sign-out', () => {
 
     await pressSignOut();
 
-    expect(screen.getByText('Sign out with 1 not sent?')).toBeVisible();
+    expect(screen.getByText('Sign out before sending?')).toBeVisible();
     expect(listRequests('POST /auth/sign-out')).toEqual([]);
   });
 

@@ -47,7 +47,7 @@ export function ChooseCommuteScreen({ navigation }) {
   return (
     <ListScreen
       title="My commute"
-      subtitle="Pick the route you take in the morning."
+      subtitle="Pick the route you take in the morning"
       onBack={navigation.goBack}
       headerContent={<SearchField label="Station or route" value={query} onChangeText={setQuery} />}
       items={matches}

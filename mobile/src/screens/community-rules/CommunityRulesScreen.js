@@ -46,7 +46,7 @@ export function CommunityRulesScreen({ navigation }) {
   return (
     <Screen
       title="Community rules"
-      subtitle="TroFare works because riders can trust each other."
+      subtitle="TroFare works because riders can trust each other"
       onBack={navigation.goBack}
     >
       {TOPICS.map((topic) => (

@@ -86,7 +86,7 @@ describe('a photo post', () => {
 
     await triggerEvent(() => onUploadProgress({ progress: 0.42 }));
 
-    expect(screen.getByText('Sending photo · 42%')).toBeVisible();
+    expect(screen.getByText('Sending photo: 42%')).toBeVisible();
   });
 
   it('can be sent after its upload was stopped', async () => {

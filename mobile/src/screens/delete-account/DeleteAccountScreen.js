@@ -75,7 +75,7 @@ export function DeleteAccountScreen({ navigation }) {
   return (
     <Screen
       title="Delete account"
-      subtitle="It happens at once, on all your phones."
+      subtitle="It happens at once, on all your phones"
       onBack={navigation.goBack}
       footer={hasAccount && deleteButton}
     >

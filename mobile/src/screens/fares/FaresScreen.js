@@ -49,8 +49,8 @@ export function FaresScreen() {
       {!origin && !dest && (
         <>
           <CommuteCard now={now} />
-          <FareChangeNotice fareChange={fareChange} now={now} />
           <RecentSearches onSelect={setSearch} />
+          <FareChangeNotice fareChange={fareChange} now={now} />
           <LocationNotice />
         </>
       )}
@@ -62,10 +62,7 @@ export function FaresScreen() {
         <ItineraryResults key={`${origin.id} ${dest.id}`} origin={origin} dest={dest} now={now} />
       )}
       {routeList?.rows.length === 0 && (
-        <EmptyState
-          title="No cars listed yet"
-          message="We do not know a route here. If you do, tell us."
-        >
+        <EmptyState title="No cars listed yet" message="Know a car that stops here? Tell us.">
           <SuggestRouteButton origin={origin} dest={dest} />
         </EmptyState>
       )}

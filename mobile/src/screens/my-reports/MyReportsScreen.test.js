@@ -16,7 +16,7 @@ import {
   triggerEvent,
 } from '../../../tests/support';
 
-const FARE_ROW = /^GHS 6.00, Trotro, Madina to Circle/;
+const FARE_ROW = /^GHS 6.00 by trotro, Madina to Circle/;
 
 let user;
 

@@ -23,7 +23,7 @@ function summarizeFareReport(report, { routesById }) {
   const vehicle = VEHICLE_APPEARANCES[report.vehicle];
   return {
     icon: vehicle.icon,
-    title: joinCaption(formatFare(report.amount), vehicle.label),
+    title: `${formatFare(report.amount)} by ${vehicle.label.toLowerCase()}`,
     targetName: routesById.get(report.routeId)?.label ?? 'Route no longer listed',
     status: report.isCounted ? null : UNCOUNTED_STATUS,
   };
@@ -33,7 +33,7 @@ function summarizeQueueReport(report, { stationsById }) {
   return {
     queueLevel: report.level,
     tone: QUEUE_LEVEL_TONES[report.level],
-    title: joinCaption(QUEUE_LEVEL_TITLES[report.level], formatQueueWait(report)),
+    title: `${QUEUE_LEVEL_TITLES[report.level]}, ${formatQueueWait(report)}`,
     targetName: stationsById.get(report.stationId)?.name ?? 'Station no longer listed',
     status: null,
   };

@@ -13,7 +13,7 @@ export function NotificationSettingsScreen({ navigation }) {
   return (
     <Screen
       title="Notifications"
-      subtitle="Know the fare and the queue before you leave."
+      subtitle="Know the fare and the queue before you leave"
       isOverlapped
       onBack={navigation.goBack}
     >

@@ -36,11 +36,11 @@ export function WelcomeScreen({ navigation }) {
             </Text>
           </View>
           <View style={styles.illustration}>
-            <Minibus width={isShortScreen ? 150 : 310} />
+            <Minibus width={isShortScreen ? 130 : 310} />
           </View>
         </View>
         <WovenStripe height={8} />
-        <View style={styles.benefits}>
+        <View style={[styles.benefits, isShortScreen && styles.compactBenefits]}>
           <ListRow
             icon="cash-multiple"
             title="Fares from real riders"

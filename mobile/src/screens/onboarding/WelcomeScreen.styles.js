@@ -12,4 +12,5 @@ export const useStyles = createStylesHook((colors) => ({
   headline: { gap: spacing.md, padding: spacing.lg },
   illustration: { alignItems: 'center' },
   benefits: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  compactBenefits: { paddingVertical: 0 },
 }));

@@ -58,7 +58,7 @@ export function PrivacyScreen({ navigation }) {
   return (
     <Screen
       title="Privacy"
-      subtitle="No real name, no phone number, no adverts, no tracking."
+      subtitle="No real name, no phone number, no adverts, no tracking"
       onBack={navigation.goBack}
     >
       {TOPICS.map((topic) => (

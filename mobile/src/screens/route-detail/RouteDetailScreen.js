@@ -19,7 +19,7 @@ export function RouteDetailScreen({ navigation, route: { params } }) {
   const { device } = useServices();
   const now = useNow();
   const { stationsById } = useStations();
-  const { detailQuery, route, isRemoved } = useRouteDetail(params.routeId);
+  const { detailQuery, fareQuery, route, isRemoved } = useRouteDetail(params.routeId);
   useRooms([getRouteRoom(params.routeId)]);
 
   if (isRemoved || !route) {
@@ -53,8 +53,12 @@ export function RouteDetailScreen({ navigation, route: { params } }) {
       onBack={navigation.goBack}
       footer={<RouteActions routeId={route.id} />}
     >
-      {!route.isBundled && <FareCard route={route} detail={detailQuery.data} now={now} />}
-      <ConnectionNotice query={detailQuery} />
+      {!route.isBundled && (
+        <>
+          <FareCard route={route} detail={detailQuery.data} now={now} />
+          <ConnectionNotice query={fareQuery} />
+        </>
+      )}
       <RouteNotices route={route} detail={detailQuery.data} />
       <RouteIncidents route={route} now={now} />
       <FareReportList route={route} detailQuery={detailQuery} now={now} />

@@ -9,6 +9,7 @@ import {
   pressButton,
   renderApp,
   ROUTE_ID,
+  setOnline,
   signInWithEmail,
 } from '../../../tests/support';
 
@@ -107,6 +108,24 @@ it('says when the route was removed', async () => {
   await renderRouteDetail();
 
   expect(screen.getByText('This route was removed')).toBeVisible();
+});
+
+it('returns from a removed route to Fares', async () => {
+  api.failNextRequest('GET /routes/{id}', { status: 404, code: 'route_not_found' });
+  await renderRouteDetail();
+
+  await pressButton('Find another route');
+
+  expect(screen.getByText('From major stations')).toBeVisible();
+});
+
+it("dates the list's fare when it opens offline", async () => {
+  await renderApp();
+  await setOnline(false);
+
+  await openRouteDetail();
+
+  expect(screen.getByText('Offline · Last updated 06:42')).toBeVisible();
 });
 
 it("saves a guest's commute after sign-in", async () => {

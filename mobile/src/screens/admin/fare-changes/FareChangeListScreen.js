@@ -1,8 +1,8 @@
 import { toEpochMs } from '@trofare/common/time.js';
-import { ListCard } from '../../../components/Card';
+import { Card } from '../../../components/Card';
+import { CardHeader } from '../../../components/CardHeader';
 import { IconButton } from '../../../components/IconButton';
-import { Column, Row } from '../../../components/Layout';
-import { ListRow } from '../../../components/ListRow';
+import { IconCircle } from '../../../components/IconCircle';
 import { useNow } from '../../../hooks/useNow';
 import { formatDate } from '../../../utils/dates';
 import { AdminListScreen } from '../components/AdminListScreen';
@@ -21,23 +21,24 @@ export function FareChangeListScreen({ navigation }) {
     const dateText = formatDate(effectiveDate);
     const name = `the change of ${dateText}`;
     return (
-      <ListCard>
-        <Row>
-          <Column isFlexible>
-            <ListRow
-              icon={isIncrease ? 'trending-up' : 'trending-down'}
+      <Card>
+        <CardHeader
+          leading={
+            <IconCircle
+              name={isIncrease ? 'trending-up' : 'trending-down'}
               tone={isIncrease ? 'severe' : 'success'}
-              title={`${isIncrease ? 'Up' : 'Down'} ${Math.abs(percent)}%`}
-              subtitle={`${toEpochMs(effectiveDate) > now ? 'Starts' : 'Since'} ${dateText}`}
             />
-          </Column>
+          }
+          title={`${isIncrease ? 'Up' : 'Down'} ${Math.abs(percent)}%`}
+          caption={`${toEpochMs(effectiveDate) > now ? 'Starts' : 'Since'} ${dateText}`}
+        >
           <IconButton
             icon="delete-outline"
             label={`Delete ${name}`}
             onPress={() => confirmDeletion({ id, name, message: DELETION_MESSAGE })}
           />
-        </Row>
-      </ListCard>
+        </CardHeader>
+      </Card>
     );
   }
 

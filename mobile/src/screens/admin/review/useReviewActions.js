@@ -8,6 +8,7 @@ import { hideItem } from '../../../services/api/item.api';
 import { declineSuggestion } from '../../../services/api/route-suggestion.api';
 import { refreshItemQueries } from '../../../services/item-refresh';
 import { removeCachedRecord } from '../../../services/record-cache';
+import { insertWordBreaks } from '../../../utils/display-names';
 
 /** Builds the buttons and the menu of each review item. A decision holds a Button's props. */
 export function useReviewActions() {
@@ -53,7 +54,7 @@ export function useReviewActions() {
   function confirmSuspension(item) {
     const { displayName } = item.author;
     showConfirmation({
-      title: `Suspend ${displayName}?`,
+      title: `Suspend ${insertWordBreaks(displayName)}?`,
       message: 'They cannot report or post until you lift the suspension.',
       confirmLabel: 'Suspend',
       isDestructive: true,
@@ -61,14 +62,14 @@ export function useReviewActions() {
         moderation.mutate({
           sendRequest: suspendAuthor,
           item,
-          title: `${displayName} is suspended`,
+          title: `${insertWordBreaks(displayName)} is suspended`,
         }),
     });
   }
 
   function showItemMenu(item) {
     showMenu({
-      title: item.author.displayName,
+      title: insertWordBreaks(item.author.displayName),
       actions: [
         {
           icon: 'delete',

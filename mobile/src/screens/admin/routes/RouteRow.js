@@ -6,7 +6,7 @@ import { RecordRow } from '../components/RecordRow';
 const MAX_NAMED_STATION_COUNT = 2;
 
 function describeViaStations({ viaStationIds }, stationsById) {
-  if (viaStationIds.length === 0) return 'No stations between';
+  if (viaStationIds.length === 0) return 'No stops listed';
 
   const names = viaStationIds
     .slice(0, MAX_NAMED_STATION_COUNT)

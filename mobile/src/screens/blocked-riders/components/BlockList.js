@@ -10,6 +10,7 @@ import { useToast } from '../../../hooks/useToast';
 import { createBlocksQuery, deleteBlock } from '../../../services/api/profile.api';
 import { patchQueryData } from '../../../services/cache-updates';
 import { getUserKey } from '../../../services/query-keys';
+import { insertWordBreaks } from '../../../utils/display-names';
 
 function BlockRow({ block: { author, createdAt }, isUnblocking, onUnblock }) {
   const buttonProps = {
@@ -42,7 +43,7 @@ export function BlockList({ userId }) {
       // The cached feed lacks the author's posts.
       queryClient.invalidateQueries({ queryKey: getUserKey(userId), refetchType: 'none' });
       showToast({
-        title: `${author.displayName} is unblocked`,
+        title: `${insertWordBreaks(author.displayName)} is unblocked`,
         message: 'Their posts show in your Feed again.',
       });
     },

@@ -10,7 +10,7 @@ export function UploadProgress({ progress, onStop }) {
   return (
     <Row gap="lg">
       <Column accessible isFlexible gap="sm">
-        <Text variant="label">{`Sending photo · ${Math.round(progress * 100)}%`}</Text>
+        <Text variant="label">{`Sending photo: ${Math.round(progress * 100)}%`}</Text>
         <View aria-hidden>
           <ProgressBar progress={progress} style={styles.bar} />
         </View>

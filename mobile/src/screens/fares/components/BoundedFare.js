@@ -2,6 +2,7 @@ import { formatFare, toCedis } from '@trofare/common/money.js';
 import { FareAmount } from '../../../components/FareAmount';
 import { Column } from '../../../components/Layout';
 import { Caption } from '../../../components/Text';
+import { useLargeText } from '../../../hooks/useLargeText';
 
 const BOUND_TEXTS = { up_to: 'up to', at_least: 'at least' };
 
@@ -13,10 +14,11 @@ export function describeBoundedFare({ kind, amountPesewas }) {
 
 /** Shows the fare of a leg or an itinerary with its bound, and nothing when it is unknown. */
 export function BoundedFare({ fare, variant, isStale }) {
+  const isLargeText = useLargeText();
   if (fare.kind === 'unknown') return null;
 
   return (
-    <Column accessible align="flex-end">
+    <Column accessible align={isLargeText ? 'flex-start' : 'flex-end'}>
       {fare.kind !== 'exact' && <Caption>{BOUND_TEXTS[fare.kind]}</Caption>}
       <FareAmount
         amount={toCedis(fare.amountPesewas)}

@@ -2,6 +2,7 @@ import { Badge } from '../../../components/Badge';
 import { Card, ListCard } from '../../../components/Card';
 import { Column, Divider, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
+import { Caption } from '../../../components/Text';
 import { findFareCaveat } from '../../../utils/descriptions';
 import { describeTransferCount, summarizeItinerary } from '../itinerary-details';
 import { BoundedFare, describeBoundedFare } from './BoundedFare';
@@ -9,7 +10,7 @@ import { ArrivalStep, LegStep } from './ItinerarySteps';
 
 export function ItineraryCard({ totalFare, legDetails, isCheapest, isExpanded, onExpand, now }) {
   const isStale = legDetails.some(({ route }) => findFareCaveat(route, now) !== null);
-  const total = <BoundedFare fare={totalFare} isStale={isStale} />;
+  const total = totalFare.kind !== 'unknown' && <BoundedFare fare={totalFare} isStale={isStale} />;
 
   if (!isExpanded) {
     return (
@@ -31,12 +32,18 @@ export function ItineraryCard({ totalFare, legDetails, isCheapest, isExpanded, o
           {isCheapest && <Badge tone="success" label="Cheapest" />}
           <Badge label={describeTransferCount(legDetails.length - 1)} />
         </Row>
-        {total}
+        {total || <Caption>Total not known</Caption>}
       </Row>
       <Divider />
       <Column>
         {legDetails.map((legDetail, index) => (
-          <LegStep key={legDetail.route.id} legDetail={legDetail} isFirst={index === 0} now={now} />
+          <LegStep
+            key={legDetail.route.id}
+            legDetail={legDetail}
+            isFirst={index === 0}
+            isOnlyLeg={legDetails.length === 1}
+            now={now}
+          />
         ))}
         <ArrivalStep station={legDetails.at(-1).toStation} />
       </Column>

@@ -20,7 +20,8 @@ function listIncidentBadges(incidents) {
     .map((appearance) => ({ ...appearance, label: `${appearance.label} on the way` }));
 }
 
-export function LegStep({ legDetail, isFirst, now }) {
+/** An only leg shows no fare, which would repeat the itinerary's total. */
+export function LegStep({ legDetail, isFirst, isOnlyLeg, now }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { route, fromStation, fare, queue, incidents } = legDetail;
@@ -53,11 +54,15 @@ export function LegStep({ legDetail, isFirst, now }) {
       <Column isFlexible gap="sm" style={styles.stepContent}>
         <Column>
           <ValueRow
-            value={<BoundedFare fare={fare} variant="numberSmall" isStale={caveat !== null} />}
+            value={
+              !isOnlyLeg && (
+                <BoundedFare fare={fare} variant="numberSmall" isStale={caveat !== null} />
+              )
+            }
           >
             <Text variant="bodyStrong">{title}</Text>
+            <JoinedCaption text={boardingText} />
           </ValueRow>
-          <JoinedCaption text={boardingText} />
           <JoinedCaption text={sampleText} />
         </Column>
         {incidentBadges.map((badge) => (

@@ -16,6 +16,7 @@ import {
   describeIncidentLocation,
   joinSpokenLabel,
 } from '../../../utils/descriptions';
+import { insertWordBreaks } from '../../../utils/display-names';
 import { INCIDENT_APPEARANCES } from '../../../utils/labels';
 
 const RELATION_BADGES = {
@@ -42,7 +43,9 @@ export function IncidentCard({ incident, stations, userRelation, actions, now, o
           <IconButton
             icon="dots-horizontal"
             label={`Options: ${spokenName}`}
-            onPress={() => showMenu({ title: `Report by ${author.displayName}`, actions })}
+            onPress={() =>
+              showMenu({ title: `Report by ${insertWordBreaks(author.displayName)}`, actions })
+            }
           />
         )}
       </CardHeader>

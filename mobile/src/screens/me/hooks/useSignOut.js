@@ -10,7 +10,7 @@ export function useSignOut() {
   const { http } = useServices();
   const { showConfirmation } = useDialog();
   const signOutLocally = useLocalSignOut();
-  const unsentCount = useSelector(selectUserEntries).length;
+  const hasUnsentEntries = useSelector(selectUserEntries).length > 0;
   const finishSignOut = () => signOutLocally({ title: 'You are signed out' });
 
   /** A shared phone must be able to sign out with no signal, although the server keeps the session. */
@@ -35,12 +35,12 @@ export function useSignOut() {
   });
 
   function requestSignOut() {
-    if (unsentCount === 0) {
+    if (!hasUnsentEntries) {
       signOutUser();
       return;
     }
     showConfirmation({
-      title: `Sign out with ${unsentCount} not sent?`,
+      title: 'Sign out before sending?',
       message:
         'Reports and posts that are waiting stay on this phone. They are not sent until you sign in here again.',
       confirmLabel: 'Sign out anyway',

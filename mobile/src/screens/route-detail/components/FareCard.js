@@ -1,22 +1,29 @@
-import { formatCount, joinCaption } from '@trofare/common/format.js';
+import { formatCount } from '@trofare/common/format.js';
 import { formatAmount, formatFare } from '@trofare/common/money.js';
 import { POINTS_BY_KIND } from '@trofare/common/points.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { FareAmount } from '../../../components/FareAmount';
 import { Column, Row } from '../../../components/Layout';
 import { Caption, Text } from '../../../components/Text';
-import { useLargeText } from '../../../hooks/useLargeText';
 import { describeFareSample, findFareCaveat } from '../../../utils/descriptions';
 import { NO_FARE_TEXT, VEHICLE_APPEARANCES } from '../../../utils/labels';
 import { FareTrendChart } from './FareTrendChart';
 
 function FareRange({ route: { minFare, maxFare } }) {
-  const isLargeText = useLargeText();
+  // Beside the fare the range aligns right. Under a fare that leaves it no room, it aligns left.
+  const [isWrapped, setIsWrapped] = useState(false);
   const bounds = [...new Set([minFare, maxFare])];
   return (
-    <Column accessible align={isLargeText ? 'flex-start' : 'flex-end'}>
+    <Column
+      accessible
+      align={isWrapped ? 'flex-start' : 'flex-end'}
+      onLayout={({ nativeEvent }) => setIsWrapped(nativeEvent.layout.x === 0)}
+      style={styles.range}
+    >
       <Caption variant="captionStrong">Range</Caption>
       <Text variant="bodyStrong">{bounds.map(formatAmount).join(' – ')}</Text>
     </Column>
@@ -51,7 +58,7 @@ export function FareCard({ route, detail, now }) {
       <Column>
         <Row isSpread>
           <Column accessible>
-            <Caption variant="captionStrong">{joinCaption('Current fare', caveat)}</Caption>
+            <Caption variant="captionStrong">Current fare</Caption>
             <FareAmount amount={route.currentFare} variant="numberHero" isStale={caveat !== null} />
           </Column>
           {isDetailCurrent && <FareRange route={detail.route} />}
@@ -63,6 +70,11 @@ export function FareCard({ route, detail, now }) {
           )}
         </Row>
       </Column>
+      {caveat ? (
+        <Row>
+          <Badge icon="history" label={caveat} />
+        </Row>
+      ) : null}
       {isDetailCurrent && detail.vehicleFares.length > 0 && (
         <VehicleFares vehicleFares={detail.vehicleFares} />
       )}
@@ -70,3 +82,5 @@ export function FareCard({ route, detail, now }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ range: { flexGrow: 1 } });

@@ -6,6 +6,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { useDialog } from '../../../hooks/useDialog';
 import { useItemActions } from '../../../hooks/useItemActions';
 import { useOutboxEntries } from '../../../hooks/useOutboxEntries';
+import { insertWordBreaks } from '../../../utils/display-names';
 import { FareReportRow } from './FareReportRow';
 
 export function FareReportList({ route, detailQuery, now }) {
@@ -19,7 +20,8 @@ export function FareReportList({ route, detailQuery, now }) {
 
   function renderReport(report) {
     const actions = listReportActions(report);
-    const openMenu = () => showMenu({ title: `Report by ${report.author.displayName}`, actions });
+    const openMenu = () =>
+      showMenu({ title: `Report by ${insertWordBreaks(report.author.displayName)}`, actions });
     return (
       <FareReportRow
         key={report.id}

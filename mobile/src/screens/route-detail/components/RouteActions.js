@@ -45,6 +45,6 @@ export function RouteActions({ routeId }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
-  reportButton: { minWidth: 112 },
+  button: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', paddingHorizontal: spacing.xs },
+  reportButton: { minWidth: 106 },
 });

@@ -23,7 +23,8 @@ function QueueReportRow({ report, actions, now }) {
   const { showMenu } = useDialog();
   const { author, level, waitMin, observedAt } = report;
   const timeText = formatPastTime(observedAt, now);
-  const openMenu = () => showMenu({ title: `Report by ${author.displayName}`, actions });
+  const openMenu = () =>
+    showMenu({ title: `Report by ${insertWordBreaks(author.displayName)}`, actions });
 
   return (
     <ListRow
