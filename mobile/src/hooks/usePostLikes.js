@@ -24,8 +24,8 @@ export function usePostLikes() {
   });
 
   function hasLaterTap({ postId }) {
-    const predicate = ({ state }) => state.variables.postId === postId;
-    return queryClient.isMutating({ ...pendingFilters, predicate }) > 1;
+    const isSamePost = ({ state }) => state.variables.postId === postId;
+    return queryClient.isMutating({ ...pendingFilters, predicate: isSamePost }) > 1;
   }
 
   async function storeLike({ postId, isLiked }) {
