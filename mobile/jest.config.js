@@ -29,6 +29,8 @@ function createAppProject(platform, testMatch) {
 }
 
 module.exports = {
+  // Jest's default would leave one of two cores idle.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     createAppProject('android', ['<rootDir>/src/**/*.test.js', '<rootDir>/tests/*.test.js']),

@@ -35,3 +35,6 @@ jest.mock('react-native/Libraries/Animated/AnimatedImplementation', () => {
 
 // React captures a stack for each element in development, and Jest's limit of 100 frames is slow.
 Error.stackTraceLimit = 8;
+
+// The preset makes this a Jest mock, which would record React's call for every rendered component.
+performance.now = Date.now;
