@@ -93,6 +93,7 @@ export default defineConfig([
   { files: ['**/*.config.js'], languageOptions: { globals: globals.node } },
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],

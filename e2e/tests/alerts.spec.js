@@ -56,8 +56,9 @@ test('the clock dial changes the morning time from 06:30 to 06:00', async ({ ope
   const dial = page.getByRole('slider', { name: 'Time' });
   await dial.hover();
   // The dial takes the touch, and its numbers take none.
-  for (const number of ['6', '00'])
+  for (const number of ['6', '00']) {
     await dial.getByText(number, { exact: true }).first().click({ force: true });
+  }
   await pressButton(page, 'Save');
 
   await expect

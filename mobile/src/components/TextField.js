@@ -37,8 +37,9 @@ export function TextField({
   }
 
   function validateText(text) {
-    if (countCharacters(text.trim()) > characterLimit)
+    if (countCharacters(text.trim()) > characterLimit) {
       return `Use at most ${characterLimit} characters`;
+    }
     return validate ? validate(text) : true;
   }
 

@@ -32,8 +32,9 @@ export async function syncPushRegistration(services) {
   const isRegistered = (await loadRecord(device.storage, PUSH_RECORD)) !== null;
 
   try {
-    if (canShowAlerts && selectIsOnline(store.getState()))
+    if (canShowAlerts && selectIsOnline(store.getState())) {
       await registerPhone(services, isRegistered);
+    }
     if (!canShowAlerts && isRegistered) await unregisterPhone(services);
   } catch {
     // The stored answer holds until the next sync succeeds.

@@ -61,8 +61,9 @@ async function launchApp() {
 /** Launches the whole app, signed in as `user` if given, with location allowed at `position` if given. */
 export async function renderApp({ user, position, isOnboarded = true } = {}) {
   await saveRecord(device.storage, PREFERENCES_RECORD, { isOnboarded });
-  if (user)
+  if (user) {
     await saveRecord(device.secureStorage, SESSION_RECORD, { token: user.token, userId: user.id });
+  }
   if (position) Object.assign(device.location, { status: 'granted', position });
   await launchApp();
 }

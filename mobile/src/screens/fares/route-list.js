@@ -48,17 +48,20 @@ function listMajorStationRows(routes, stationsById) {
 /** Returns `{ title, rows }` for Fares while at most one of `origin` and `dest` is chosen. */
 export function buildRouteList({ routes, stationsById, position, origin, dest }) {
   const sortedRoutes = [...routes].sort(compareFareQuality);
-  if (origin)
+  if (origin) {
     return {
       title: `Cars from ${origin.name}`,
       rows: listStationRows(sortedRoutes, origin, 'originStationId'),
     };
-  if (dest)
+  }
+  if (dest) {
     return {
       title: `Cars to ${dest.name}`,
       rows: listStationRows(sortedRoutes, dest, 'destStationId'),
     };
-  if (position)
+  }
+  if (position) {
     return { title: 'Routes near you', rows: listNearbyRows(routes, stationsById, position) };
+  }
   return { title: 'From major stations', rows: listMajorStationRows(sortedRoutes, stationsById) };
 }

@@ -23,8 +23,9 @@ export function createHttpClient({ apiUrl, httpAdapter, store, session }) {
 
   function prepareRequest(config) {
     const state = store.getState();
-    if (config.method !== 'get' && !selectIsOnline(state))
+    if (config.method !== 'get' && !selectIsOnline(state)) {
       throw new RequestError({ code: 'offline' });
+    }
 
     const token = selectToken(state);
     if (token) config.headers.Authorization = `Bearer ${token}`;

@@ -13,8 +13,9 @@ export class RequestError extends Error {
 }
 
 export function toRequestError({ code, response }) {
-  if (!response)
+  if (!response) {
     return new RequestError({ code: code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline' });
+  }
 
   // A proxy's or a carrier's error page has no error object, and says nothing about the request.
   const serverError = response.data?.error;

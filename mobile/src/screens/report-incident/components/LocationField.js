@@ -23,8 +23,9 @@ function PositionStatus({ position, isLocating, permission, hasStation, onUsePos
     const label = permission.status === 'blocked' ? 'Location settings' : 'Allow location';
     return <PositionButton label={label} onPress={permission.requestPermission} />;
   }
-  if (hasStation)
+  if (hasStation) {
     return position && <PositionButton label="Use my location" onPress={onUsePosition} />;
+  }
   if (position) return <Caption>Shared to about 100 m, never your exact spot.</Caption>;
   if (isLocating) return <Caption>Finding your location… You can choose a station now.</Caption>;
   return <Caption>We could not find your location in Ghana.</Caption>;
